@@ -1,0 +1,3 @@
+import healthRoutes from './healthRoutes.js';
+
+export default [...healthRoutes];

@@ -1,0 +1,1 @@
+export const ROUTE_ACCESS = Object.freeze({ PUBLIC: 'public', MEMBER: 'member', ADMIN: 'admin' });
