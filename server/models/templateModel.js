@@ -1,0 +1,87 @@
+import { createRequiredTextSchema, idSchema, MAX_NAME_LENGTH } from '@rigwalk/common';
+import * as z from 'zod';
+import { createPage, decodeCursor } from './pagination.js';
+
+const sortKeySchema = z.tuple([createRequiredTextSchema(MAX_NAME_LENGTH), idSchema]);
+
+const SELECT_TEMPLATES = `
+  SELECT id, org_id, name, vehicle_type, is_default, version, archived, updated_at,
+    (
+      SELECT json_agg(item ORDER BY item.position)
+      FROM (
+        SELECT id, template_id, section, label, position, required
+        FROM template_items
+        WHERE template_id = templates.id AND template_version = templates.version
+      ) AS item
+    ) AS items
+  FROM templates`;
+
+export async function findTemplate(database, { orgId, templateId }) {
+  const { rows } = await database.query(`${SELECT_TEMPLATES} WHERE org_id = $1 AND id = $2`, [
+    orgId,
+    templateId,
+  ]);
+  return rows[0];
+}
+
+export async function findTemplatePage(database, { orgId, archived, limit, cursor }) {
+  const [cursorName, cursorId] = decodeCursor(cursor, sortKeySchema);
+  const { rows } = await database.query(
+    `${SELECT_TEMPLATES}
+     WHERE org_id = $1 AND archived = $2 AND ($3::text IS NULL OR (name, id) > ($3, $4))
+     ORDER BY name, id
+     LIMIT $5`,
+    [orgId, archived, cursorName, cursorId, limit + 1],
+  );
+  return createPage(rows, limit, (template) => [template.name, template.id]);
+}
+
+async function insertTemplateItems(database, { id, version }, items) {
+  await database.query(
+    `INSERT INTO template_items (template_id, template_version, position, section, label, required)
+     SELECT $1, $2, position, section, label, required
+     FROM json_populate_recordset(NULL::template_items, $3)`,
+    [id, version, JSON.stringify(items.map((item, position) => ({ ...item, position })))],
+  );
+}
+
+/** Inserts version 1 of a template and returns its id. database must be a transaction client. */
+export async function insertTemplate(database, { orgId, name, vehicle_type, is_default, items }) {
+  const { rows } = await database.query(
+    `INSERT INTO templates (org_id, name, vehicle_type, is_default)
+     VALUES ($1, $2, $3, coalesce($4, false))
+     RETURNING id, version`,
+    [orgId, name, vehicle_type, is_default],
+  );
+  await insertTemplateItems(database, rows[0], items);
+  return rows[0].id;
+}
+
+/** Stores template as the next version of its id. database must be a transaction client. */
+export async function insertTemplateVersion(database, template) {
+  const { rows } = await database.query(
+    `UPDATE templates
+     SET name = $2, vehicle_type = $3, is_default = $4, archived = $5,
+       version = version + 1, updated_at = now()
+     WHERE id = $1
+     RETURNING id, version`,
+    [template.id, template.name, template.vehicle_type, template.is_default, template.archived],
+  );
+  await insertTemplateItems(database, rows[0], template.items);
+}
+
+/**
+ * Serializes the template writes of an organization until the transaction ends. A lock on
+ * template rows would not cover two concurrent inserts of the first default of a vehicle type.
+ */
+export async function lockTemplates(database, { orgId }) {
+  await database.query('SELECT FROM organizations WHERE id = $1 FOR NO KEY UPDATE', [orgId]);
+}
+
+export async function clearDefaultTemplate(database, { orgId, vehicleType }) {
+  await database.query(
+    `UPDATE templates SET is_default = false, updated_at = now()
+     WHERE org_id = $1 AND is_default AND vehicle_type IS NOT DISTINCT FROM $2`,
+    [orgId, vehicleType],
+  );
+}
