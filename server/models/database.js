@@ -20,6 +20,16 @@ export function createPool({ databaseUrl, maxConnectionCount, logger }) {
   return pool;
 }
 
+/** Returns an unconnected client outside the pools. Its queries fail when the server is silent. */
+export function createDedicatedClient({ databaseUrl, applicationName }) {
+  return new pg.Client({
+    connectionString: databaseUrl,
+    application_name: applicationName,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: CONNECTION_TIMEOUT_MS,
+  });
+}
+
 /** Calls runQueries(client) in a transaction, which is rolled back when runQueries throws. */
 export async function runTransaction(pool, runQueries) {
   const client = await pool.connect();

@@ -1,0 +1,56 @@
+import {
+  credentialsSchema,
+  joinSchema,
+  registrationSchema,
+  tokenRefreshSchema,
+} from '@rigwalk/common';
+import {
+  createSession,
+  joinOrganization,
+  refreshSession,
+  registerOrganization,
+  revokeSession,
+} from '../controllers/authController.js';
+import { ROUTE_ACCESS } from './routeAccess.js';
+
+export default [
+  {
+    method: 'post',
+    path: '/auth/register-org',
+    access: ROUTE_ACCESS.PUBLIC,
+    summary: 'Create an organization and its first administrator',
+    schemas: { body: registrationSchema },
+    handler: registerOrganization,
+  },
+  {
+    method: 'post',
+    path: '/auth/join',
+    access: ROUTE_ACCESS.PUBLIC,
+    summary: 'Create an account with an invite code',
+    schemas: { body: joinSchema },
+    handler: joinOrganization,
+  },
+  {
+    method: 'post',
+    path: '/auth/login',
+    access: ROUTE_ACCESS.PUBLIC,
+    summary: 'Start a session with an e-mail address and password',
+    schemas: { body: credentialsSchema },
+    handler: createSession,
+  },
+  {
+    method: 'post',
+    path: '/auth/refresh',
+    access: ROUTE_ACCESS.PUBLIC,
+    summary: 'Get a new access token with a refresh token',
+    schemas: { body: tokenRefreshSchema },
+    handler: refreshSession,
+  },
+  {
+    method: 'post',
+    path: '/auth/logout',
+    access: ROUTE_ACCESS.MEMBER,
+    summary: 'End the current session',
+    handler: revokeSession,
+  },
+];
