@@ -1,19 +1,26 @@
 import { createRequiredTextSchema, idSchema, MAX_NAME_LENGTH } from '@rigwalk/common';
+import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
 import { createPage, decodeCursor } from './pagination.js';
+import { selectJsonArray } from './sqlFragments.js';
+
+const MAX_CACHED_ITEM_COUNT = 50_000;
 
 const sortKeySchema = z.tuple([createRequiredTextSchema(MAX_NAME_LENGTH), idSchema]);
 
+// The items of a template version never change, so an entry cannot become stale.
+const versionItemCache = new LRUCache({
+  maxSize: MAX_CACHED_ITEM_COUNT,
+  sizeCalculation: (itemsById) => itemsById.size,
+});
+
 const SELECT_TEMPLATES = `
   SELECT id, org_id, name, vehicle_type, is_default, version, archived, updated_at,
-    (
-      SELECT json_agg(item ORDER BY item.position)
-      FROM (
-        SELECT id, template_id, section, label, position, required
-        FROM template_items
-        WHERE template_id = templates.id AND template_version = templates.version
-      ) AS item
-    ) AS items
+    ${selectJsonArray(`
+      SELECT id, template_id, section, label, position, required
+      FROM template_items
+      WHERE template_id = templates.id AND template_version = templates.version
+      ORDER BY position`)} AS items
   FROM templates`;
 
 export async function findTemplate(database, { orgId, templateId }) {
@@ -34,6 +41,28 @@ export async function findTemplatePage(database, { orgId, archived, limit, curso
     [orgId, archived, cursorName, cursorId, limit + 1],
   );
   return createPage(rows, limit, (template) => [template.name, template.id]);
+}
+
+/** Returns a Map of a version's items by id, in order, or undefined for an unknown version. */
+export async function findTemplateVersionItems(database, { orgId, templateId, version }) {
+  const cacheKey = `${orgId}/${templateId}/${version}`;
+  if (versionItemCache.has(cacheKey)) {
+    return versionItemCache.get(cacheKey);
+  }
+
+  const { rows } = await database.query(
+    `SELECT template_items.id, section, label, position, required
+     FROM templates JOIN template_items ON template_items.template_id = templates.id
+     WHERE templates.org_id = $1 AND templates.id = $2 AND template_version = $3
+     ORDER BY position`,
+    [orgId, templateId, version],
+  );
+  if (rows.length === 0) {
+    return undefined;
+  }
+  const itemsById = new Map(rows.map((item) => [item.id, item]));
+  versionItemCache.set(cacheKey, itemsById);
+  return itemsById;
 }
 
 async function insertTemplateItems(database, { id, version }, items) {

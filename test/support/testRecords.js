@@ -74,3 +74,59 @@ export async function submitInspection(client, fields) {
 export function findItemResult(inspection, itemLabel) {
   return inspection.item_results.find((itemResult) => itemResult.item_label === itemLabel);
 }
+
+/**
+ * Submits an inspection whose Horn is a defect, and returns that item result. resultFields
+ * overrides the result and the other fields override the inspection, which needs vehicle_id.
+ */
+export async function reportDefect(client, { resultFields, ...fields }) {
+  const inspection = await submitInspection(client, {
+    ...fields,
+    resultsByLabel: { Horn: { result: 'defect', note: 'No sound', ...resultFields } },
+  });
+  return findItemResult(inspection, 'Horn');
+}
+
+/** Returns the request that resolves the defect of itemResult. */
+export function requestResolution(adminClient, itemResult, fields = {}) {
+  return adminClient.post(`/inspections/${itemResult.inspection_id}/resolve`).send({
+    item_result_id: itemResult.id,
+    resolution_type: 'repaired',
+    resolution_note: 'Replaced the fuse',
+    signature_name: adminClient.session.member.display_name,
+    signature_confirmed: true,
+    ...fields,
+  });
+}
+
+/** Resolves the defect of itemResult and returns the record of its inspection. */
+export async function resolveDefect(adminClient, itemResult, fields) {
+  const response = await requestResolution(adminClient, itemResult, fields).expect(200);
+  return response.body;
+}
+
+/** Returns the body of a GET request that must succeed. */
+export async function getResource(client, path, query = {}) {
+  const response = await client.get(path).query(query).expect(200);
+  return response.body;
+}
+
+/** Returns the stored state of itemResult. */
+export async function reloadItemResult(client, itemResult) {
+  const inspection = await getResource(client, `/inspections/${itemResult.inspection_id}`);
+  return inspection.item_results.find(({ id }) => id === itemResult.id);
+}
+
+/** Follows next_cursor to the end of a list and returns the items of all pages. */
+export async function listAllItems(client, path, query = {}) {
+  const { items, next_cursor } = await getResource(client, path, query);
+  if (!next_cursor) {
+    return items;
+  }
+  return [...items, ...(await listAllItems(client, path, { ...query, cursor: next_cursor }))];
+}
+
+export async function listAllIds(client, path, query) {
+  const items = await listAllItems(client, path, query);
+  return items.map((item) => item.id);
+}
