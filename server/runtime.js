@@ -6,6 +6,7 @@ import feedRoutes from './routes/feedRoutes.js';
 import routes from './routes/index.js';
 import serializeError from './serializeError.js';
 import startFeed from './services/feed.js';
+import startPurge from './services/purge.js';
 import createRateLimiter from './services/rateLimiter.js';
 
 const POOL_CONNECTION_COUNT = 10;
@@ -31,13 +32,15 @@ export default async function startRuntime(config, parentLogger) {
   });
   const rateLimiter = createRateLimiter({ pool, secretKey });
   const feed = await startFeed({ databaseUrl, pool, logger });
-  const locals = { pool, exportPool, feed, rateLimiter, secretKey, logger };
+  const purge = startPurge({ pool, logger });
+  const locals = { pool, exportPool, feed, purge, rateLimiter, secretKey, logger };
 
   return {
     app: createApp({ config, locals, routes }),
     handleUpgrade: createUpgradeHandler(createApp({ config, locals, routes: feedRoutes })),
+    stopFeed: feed.stop,
     async stop() {
-      await feed.stop();
+      await Promise.all([feed.stop(), purge.stop()]);
       await Promise.all([pool.end(), exportPool.end()]);
     },
   };

@@ -21,11 +21,14 @@ import {
 
 export const DELETION_CONFIRMATION_TEXT = 'DELETE';
 
+// Intl also accepts offsets and abbreviations, which would put reports on the wrong day: "-05:00"
+// and "EST" have no daylight saving time, and "AST" is Alaska, not the Atlantic zone.
+const TIME_ZONE_NAME_PATTERN = /^(UTC|GMT|[A-Z].{3,})$/i;
+
 function isTimeZoneName(timeZone) {
   try {
     new Intl.DateTimeFormat('en-US', { timeZone });
-    // Intl also accepts offsets such as "+05:00", whose sign PostgreSQL inverts.
-    return /^[A-Za-z]/.test(timeZone);
+    return TIME_ZONE_NAME_PATTERN.test(timeZone);
   } catch {
     return false;
   }
@@ -37,7 +40,7 @@ function createAccessCodeSchema(missingMessage) {
   );
 }
 
-const emailSchema = createRequiredTextSchema(MAX_EMAIL_LENGTH, 'Enter your e-mail address')
+export const emailSchema = createRequiredTextSchema(MAX_EMAIL_LENGTH, 'Enter your e-mail address')
   .toLowerCase()
   .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter a valid e-mail address');
 

@@ -1,4 +1,10 @@
+import { readDatabaseUrl } from '../config.js';
 import runMigrations from '../models/runMigrations.js';
+import runCommand from './runCommand.js';
 
-const migrationNames = await runMigrations(process.env.DATABASE_URL);
-console.log(migrationNames.map((name) => `Applied ${name}`).join('\n') || 'No pending migrations');
+await runCommand(async () => {
+  const migrationNames = await runMigrations(readDatabaseUrl(process.env));
+  console.log(
+    migrationNames.map((name) => `Applied ${name}`).join('\n') || 'No pending migrations',
+  );
+});

@@ -1,6 +1,10 @@
+import ApiError from '../ApiError.js';
 import { runTransaction } from '../models/database.js';
 import { findOpenInviteCode } from '../models/inviteCodeModel.js';
+import { findUserWithResetCode } from '../models/resetCodeModel.js';
 import { findUserByEmail } from '../models/userModel.js';
+import { deleteAccount } from '../services/accountDeletion.js';
+import { replacePassword } from '../services/passwords.js';
 import {
   createInvalidInviteCodeError,
   createInvitedAccount,
@@ -10,9 +14,16 @@ import { verifySecret } from '../services/secretHashes.js';
 import {
   createInvalidCredentialsError,
   endSession,
+  loadProfile,
   renewSession,
   startSession,
 } from '../services/sessions.js';
+
+function createInvalidResetCodeError() {
+  return new ApiError(404, 'not_found', 'reset_code is unknown, used or expired for this email', {
+    fieldErrors: [{ path: 'reset_code', message: 'Reset code not valid' }],
+  });
+}
 
 /** Returns the user that the email and password in the body identify, or throws. */
 async function verifyCredentials(request) {
@@ -69,5 +80,32 @@ export async function revokeSession(request, response) {
     orgId: request.member.org_id,
     sessionId: request.accessToken.sessionId,
   });
+  response.status(204).end();
+}
+
+export async function redeemResetCode(request, response) {
+  const { pool, rateLimiter } = request.app.locals;
+  const { email, reset_code, password } = request.validated.body;
+
+  const user = await findUserWithResetCode(pool, { email });
+  const isValid = await rateLimiter.limitFailures({ email, ipAddress: request.ip }, () =>
+    verifySecret(user?.code_hash, reset_code),
+  );
+  const isReplaced = isValid && (await replacePassword(pool, { user, password }));
+  if (!isReplaced) {
+    throw createInvalidResetCodeError();
+  }
+  response.status(204).end();
+}
+
+export async function deleteDeactivatedAccount(request, response) {
+  const { pool } = request.app.locals;
+
+  const user = await verifyCredentials(request);
+  const { member } = await loadProfile(pool, { userId: user.id });
+  if (member.active) {
+    throw new ApiError(409, 'member_active', `Member ${member.id} is active: use DELETE /me`);
+  }
+  await deleteAccount(pool, { orgId: member.org_id, memberId: member.id });
   response.status(204).end();
 }

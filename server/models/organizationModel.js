@@ -1,5 +1,3 @@
-import { isDataException } from './databaseErrors.js';
-
 const ORGANIZATION_COLUMNS = 'id, name, time_zone, usdot_number, created_at';
 
 export async function insertOrganization(database, { name, timeZone }) {
@@ -34,17 +32,4 @@ export async function updateOrganization(database, { orgId, name, timeZone, usdo
 /** Serializes the transactions that call this for orgId. Inserts of child rows are not blocked. */
 export async function lockOrganization(database, { orgId }) {
   await database.query('SELECT FROM organizations WHERE id = $1 FOR NO KEY UPDATE', [orgId]);
-}
-
-/** Converts a time instead of searching pg_timezone_names, which reads every zone file. */
-export async function isTimeZoneSupported(pool, { timeZone }) {
-  try {
-    await pool.query('SELECT now() AT TIME ZONE $1', [timeZone]);
-    return true;
-  } catch (error) {
-    if (isDataException(error)) {
-      return false;
-    }
-    throw error;
-  }
 }

@@ -1,12 +1,16 @@
 import {
   credentialsSchema,
+  deactivatedAccountDeletionSchema,
   joinSchema,
+  passwordResetSchema,
   registrationSchema,
   tokenRefreshSchema,
 } from '@rigwalk/common';
 import {
   createSession,
+  deleteDeactivatedAccount,
   joinOrganization,
+  redeemResetCode,
   refreshSession,
   registerOrganization,
   revokeSession,
@@ -52,5 +56,21 @@ export default [
     access: ROUTE_ACCESS.MEMBER,
     summary: 'End the current session',
     handler: revokeSession,
+  },
+  {
+    method: 'post',
+    path: '/auth/reset-password',
+    access: ROUTE_ACCESS.PUBLIC,
+    summary: 'Set a new password with a reset code and end all sessions',
+    schemas: { body: passwordResetSchema },
+    handler: redeemResetCode,
+  },
+  {
+    method: 'post',
+    path: '/auth/delete-account',
+    access: ROUTE_ACCESS.PUBLIC,
+    summary: "Delete a deactivated member's account",
+    schemas: { body: deactivatedAccountDeletionSchema },
+    handler: deleteDeactivatedAccount,
   },
 ];

@@ -8,7 +8,6 @@ import { insertTemplate } from '../models/templateModel.js';
 import { insertUser } from '../models/userModel.js';
 import { hashSecret } from './secretHashes.js';
 import { startSession } from './sessions.js';
-import { requireSupportedTimeZone } from './timeZones.js';
 
 export function createInvalidInviteCodeError() {
   return new ApiError(404, 'not_found', 'invite_code is unknown, used or expired', {
@@ -18,7 +17,6 @@ export function createInvalidInviteCodeError() {
 
 /** Creates an organization with its administrator and templates, and returns a session. */
 export async function createOrganizationAccount(pool, secretKey, fields) {
-  await requireSupportedTimeZone(pool, fields.time_zone);
   const passwordHash = await hashSecret(fields.password);
 
   return runTransaction(pool, async (client) => {

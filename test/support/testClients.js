@@ -46,3 +46,18 @@ export async function createTestMember(adminClient, { role, ...fields } = {}) {
     ...fields,
   });
 }
+
+export function postLogin(api, credentials) {
+  return createAnonymousClient(api).post('/auth/login').send(credentials);
+}
+
+/** Signs the member of client in again, as on a second phone, and returns that session's client. */
+export async function createSecondSession({ api, credentials }) {
+  const response = await postLogin(api, credentials).expect(200);
+  return createSessionClient(api, response.body, credentials);
+}
+
+/** Sends PATCH /members/{id} for the member of memberClient. */
+export function patchMember(adminClient, memberClient, fields) {
+  return adminClient.patch(`/members/${memberClient.session.member.id}`).send(fields);
+}
