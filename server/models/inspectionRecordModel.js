@@ -25,6 +25,7 @@ export const DEFECT_HISTORY_COLUMNS = `
 export function selectAcknowledgedDefects(defectRelation) {
   return selectJsonArray(`
     SELECT defects.id, item_label, note, resolution_type, resolution_note,
+      format_timestamp(resolution_note_amended_at) AS resolution_note_amended_at,
       format_timestamp(resolved_at) AS resolved_at, acknowledgment_statement
     FROM ${defectRelation} AS defects JOIN item_results USING (inspection_id, position)
     WHERE acknowledging_inspection_id = inspection.id

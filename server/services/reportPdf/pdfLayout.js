@@ -1,0 +1,96 @@
+// Drawing primitives. Each starts at pdf.y and leaves pdf.y below what it drew.
+
+import {
+  CONTENT_LEFT,
+  CONTENT_RIGHT,
+  CONTENT_WIDTH,
+  GAPS,
+  PDF_COLORS,
+  TEXT_STYLES,
+} from './pdfTheme.js';
+
+const COLUMN_GAP = 12;
+const HEADING_RULE_THICKNESS = 1.25;
+// The heading and the start of its content, so that no page ends with a heading.
+const MIN_SECTION_HEIGHT = 110;
+
+function applyStyle(pdf, { font, size, color }) {
+  return pdf.font(font).fontSize(size).fillColor(color);
+}
+
+export function reserveHeight(pdf, height) {
+  if (pdf.y + height > pdf.page.maxY()) {
+    pdf.addPage();
+  }
+}
+
+export function drawRule(
+  pdf,
+  { color = PDF_COLORS.divider, thickness = 0.5, x = CONTENT_LEFT, width = CONTENT_WIDTH } = {},
+) {
+  pdf.rect(x, pdf.y, width, thickness).fill(color);
+}
+
+/** Draws text with its line breaks, and continues on new pages as needed. */
+export function drawParagraph(pdf, text, style, x = CONTENT_LEFT) {
+  // The font has no glyph for a tab or a carriage return.
+  const printableText = text.normalize().replace(/\r\n?/g, '\n').replaceAll('\t', ' ');
+  applyStyle(pdf, style).text(printableText, x, pdf.y, {
+    width: CONTENT_RIGHT - x,
+    lineGap: GAPS.line,
+  });
+}
+
+export function drawSectionHeading(pdf, title) {
+  pdf.y += GAPS.section;
+  reserveHeight(pdf, MIN_SECTION_HEIGHT);
+  drawParagraph(pdf, title, TEXT_STYLES.heading);
+  drawRule(pdf, { color: PDF_COLORS.brand, thickness: HEADING_RULE_THICKNESS });
+  pdf.y += GAPS.block;
+}
+
+/** Returns the lines of all columns, each with x, width, and top and bottom offsets in the row. */
+function measureLines(pdf, columns) {
+  const measuredLines = [];
+  let x = CONTENT_LEFT;
+  for (const column of columns) {
+    const outerWidth = column.widthFraction * CONTENT_WIDTH;
+    const width = column === columns.at(-1) ? outerWidth : outerWidth - COLUMN_GAP;
+    let top = 0;
+    for (const line of column.lines) {
+      const text = line.text.normalize().replace(/\s+/g, ' ');
+      const height = pdf
+        .font(line.style.font)
+        .fontSize(line.style.size)
+        .heightOfString(text, { width });
+      const bottom = top + height + GAPS.line;
+      measuredLines.push({ ...line, text, x, width, align: column.align, top, bottom });
+      top = line.isUnderlined ? bottom + GAPS.row : bottom;
+    }
+    x += outerWidth;
+  }
+  return measuredLines;
+}
+
+/**
+ * Draws columns side by side on one page. A column is `{ widthFraction, align?, lines }` and a
+ * line is `{ text, style, isUnderlined? }`. isInMargin allows the row below the content area.
+ */
+export function drawRow(pdf, columns, { isInMargin = false } = {}) {
+  const lines = measureLines(pdf, columns);
+  const rowHeight = Math.max(...lines.map((line) => line.bottom));
+  if (!isInMargin) {
+    reserveHeight(pdf, rowHeight);
+  }
+
+  const rowTop = pdf.y;
+  for (const { text, style, x, width, align, top, bottom, isUnderlined } of lines) {
+    // An explicit height turns off PDFKit's automatic page break.
+    applyStyle(pdf, style).text(text, x, rowTop + top, { width, align, height: pdf.page.height });
+    if (isUnderlined) {
+      pdf.y = rowTop + bottom;
+      drawRule(pdf, { color: PDF_COLORS.signatureLine, x, width });
+    }
+  }
+  pdf.y = rowTop + rowHeight;
+}

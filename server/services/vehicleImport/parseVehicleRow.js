@@ -1,0 +1,116 @@
+import { VEHICLE_TYPE } from '@rigwalk/common';
+import { matchHeader } from './importAliases.js';
+import { normalizeCell, parseCell, quoteCell } from './importCells.js';
+
+// defaultValue replaces a blank or invalid cell, and defaultText says so in the warning.
+const OPTIONAL_FIELDS = [
+  { field: 'make', label: 'Make', defaultValue: 'Unknown', defaultText: 'set to Unknown' },
+  { field: 'model', label: 'Model', defaultValue: null, defaultText: 'left empty' },
+  { field: 'year', label: 'Year', defaultValue: null, defaultText: 'left empty' },
+  { field: 'vin', label: 'VIN', defaultValue: null, defaultText: 'left empty' },
+  { field: 'plate', label: 'Plate', defaultValue: null, defaultText: 'left empty' },
+  {
+    field: 'vehicle_type',
+    label: 'Type',
+    defaultValue: VEHICLE_TYPE.OTHER,
+    defaultText: 'set to Other',
+  },
+  { field: 'current_mileage', label: 'Mileage', defaultValue: 0, defaultText: 'left empty' },
+];
+
+// The first cell of a row that a report adds below or between its vehicles.
+const FOOTER_PATTERNS = [
+  /^(grand |sub-?)?totals?( (vehicles|units|count|miles|mileage))?($|:| \d)/i,
+  /^\(?[\d,]+ (vehicles|units|rows|records)\b/i,
+  /^(page \d|(generated|printed|exported)\b|(source|notes?|count):)/i,
+];
+
+function isFooter(text) {
+  return FOOTER_PATTERNS.some((pattern) => pattern.test(text));
+}
+
+function isRepeatedHeader(cells, columnIndexes) {
+  return Object.entries(columnIndexes).every(
+    ([field, index]) => matchHeader(normalizeCell(cells[index])).field === field,
+  );
+}
+
+/** An unquoted delimiter, as in 120,450, moves every later value of its row one column right. */
+function hasShiftedCells(cells, { columnCount, columnIndexes }) {
+  const extraCells = cells.slice(columnCount);
+  const mileageIndex = columnIndexes.current_mileage;
+  const isMileageSplit = /^ ?\d{1,3},\d{3}$/.test(
+    `${cells[mileageIndex]},${cells[mileageIndex + 1]}`,
+  );
+  return extraCells.some((cell) => cell.trim()) || (extraCells.length > 0 && isMileageSplit);
+}
+
+function parseOptionalFields(cells, columnIndexes) {
+  const fields = {};
+  const warnings = [];
+  for (const { field, label, defaultValue, defaultText } of OPTIONAL_FIELDS) {
+    const text = normalizeCell(cells[columnIndexes[field]]);
+    const { value, problem } = text ? parseCell(field, text) : {};
+    fields[field] = value ?? defaultValue;
+    if (problem) {
+      warnings.push(`${label} ${quoteCell(text)} ${problem}, so it is ${defaultText}.`);
+    }
+  }
+  return { fields, warnings };
+}
+
+function parseVehicle(cells, columnIndexes) {
+  const unitText = normalizeCell(cells[columnIndexes.unit_number]);
+  if (!unitText) {
+    return { error: 'The unit number is missing.' };
+  }
+  const { value, problem } = parseCell('unit_number', unitText);
+  if (problem) {
+    return { error: `Unit number ${quoteCell(unitText)} ${problem}.` };
+  }
+  const { fields, warnings } = parseOptionalFields(cells, columnIndexes);
+  return { vehicle: { unit_number: value, ...fields }, warnings };
+}
+
+/** Only the first cell of a shifted row is certain to be in its column. */
+function parseShiftedRow(cells, columnIndexes) {
+  const cause = 'This row has more cells than the heading row';
+  const fix = 'Put quotation marks around a value that contains a comma or semicolon.';
+  if (columnIndexes.unit_number > 0) {
+    return { error: `${cause}, so its unit number is not certain. ${fix}` };
+  }
+  return {
+    ...parseVehicle(cells.slice(0, 1), columnIndexes),
+    warnings: [`${cause}, so only its unit number is used. ${fix}`],
+  };
+}
+
+/**
+ * Returns `{ vehicle?, error?, warnings? }` for the cells of one non-empty row.
+ * layout is `{ columnIndexes, columnCount, expectedCellCount }`.
+ */
+export default function parseVehicleRow(cells, layout) {
+  const { columnIndexes, expectedCellCount } = layout;
+  const firstText = normalizeCell(cells.find((cell) => cell.trim()));
+  const unitText = normalizeCell(cells[columnIndexes.unit_number]);
+
+  if (isFooter(firstText) || isFooter(unitText)) {
+    return {
+      warnings: [`This row is a total or footer (${quoteCell(firstText)}), so it is ignored.`],
+    };
+  }
+  if (isRepeatedHeader(cells, columnIndexes)) {
+    return { warnings: ['This row repeats the column headings, so it is ignored.'] };
+  }
+  if (hasShiftedCells(cells, layout)) {
+    return parseShiftedRow(cells, columnIndexes);
+  }
+
+  const result = parseVehicle(cells, columnIndexes);
+  if (result.vehicle && cells.length > expectedCellCount) {
+    result.warnings.push(
+      'This row ends with an extra empty cell. Check that its values are in the right columns.',
+    );
+  }
+  return result;
+}

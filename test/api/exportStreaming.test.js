@@ -1,0 +1,111 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { finished } from 'node:stream/promises';
+import { setUpTestApi } from '../support/testApi.js';
+import { createProxyHeaders } from '../support/testClients.js';
+import { getCurrentRange } from '../support/testExports.js';
+import { createTestFleet } from '../support/testFleet.js';
+import { submitInspection } from '../support/testRecords.js';
+
+// About 40 MB of CSV, which is more than the socket buffers hold.
+const LARGE_EXPORT_ROW_COUNT = 40_000;
+const RUNNING_COPIES_SQL = `
+  FROM pg_stat_activity
+  WHERE datname = current_database() AND state = 'active' AND starts_with(query, 'COPY')`;
+const EXPORT_CONNECTION_COUNT = 3;
+
+const api = setUpTestApi();
+let fleet;
+let downloads = [];
+
+beforeAll(async () => {
+  fleet = await createTestFleet(api);
+  const inspection = await submitInspection(fleet.driverClient, { vehicle_id: fleet.vehicle.id });
+  await api.pool.query(
+    `INSERT INTO item_results (inspection_id, position, id, section, item_label, result, note)
+     SELECT $1, 100 + number, gen_random_uuid(), 'Cab', 'Horn', 'pass', repeat('x', 1000)
+     FROM generate_series(1, $2) AS number`,
+    [inspection.id, LARGE_EXPORT_ROW_COUNT],
+  );
+});
+
+afterEach(async () => {
+  downloads.forEach((download) => download.destroy());
+  downloads = [];
+  await waitForCopyCount(0);
+});
+
+/** Returns the response of a large export, with its body unread. */
+async function startDownload() {
+  const request = http.get(`${api.url}/export.csv?${new URLSearchParams(getCurrentRange())}`, {
+    headers: {
+      ...createProxyHeaders(),
+      Authorization: `Bearer ${fleet.adminClient.session.access_token}`,
+    },
+  });
+  const [download] = await once(request, 'response');
+  downloads.push(download);
+  return download;
+}
+
+async function countRunningCopies() {
+  const { rowCount } = await api.pool.query(`SELECT ${RUNNING_COPIES_SQL}`);
+  return rowCount;
+}
+
+async function waitForCopyCount(expectedCount) {
+  let copyCount;
+  do {
+    copyCount = await countRunningCopies();
+  } while (copyCount !== expectedCount);
+}
+
+async function occupyExportConnections() {
+  await Promise.all(Array.from({ length: EXPORT_CONNECTION_COUNT }, startDownload));
+  await waitForCopyCount(EXPORT_CONNECTION_COUNT);
+}
+
+test('aborts the response when the database connection ends during the download', async () => {
+  const download = await startDownload();
+  await waitForCopyCount(1);
+
+  await api.pool.query(`SELECT pg_terminate_backend(pid) ${RUNNING_COPIES_SQL}`);
+
+  await expect(finished(download.resume())).rejects.toMatchObject({ code: 'ECONNRESET' });
+});
+
+test('stops the queries of abandoned downloads and serves the next export', async () => {
+  await occupyExportConnections();
+
+  downloads.forEach((download) => download.destroy());
+  await waitForCopyCount(0);
+
+  expect(await startDownload()).toHaveProperty('statusCode', 200);
+});
+
+test('accepts a submission while all export connections are in use', async () => {
+  await occupyExportConnections();
+
+  const inspection = await submitInspection(fleet.driverClient, { vehicle_id: fleet.vehicle.id });
+
+  expect(inspection.status).toBe('submitted');
+});
+
+test('returns 429 with Retry-After when all export connections stay in use', async () => {
+  await occupyExportConnections();
+
+  const download = await startDownload();
+
+  expect(download).toMatchObject({ statusCode: 429, headers: { 'retry-after': '10' } });
+});
+
+test('queues more short exports than there are export connections', async () => {
+  const { adminClient, vehicle } = await createTestFleet(api);
+  await submitInspection(adminClient, { vehicle_id: vehicle.id });
+
+  const responses = await Promise.all(
+    Array.from({ length: 12 }, () => adminClient.get('/export.csv').query(getCurrentRange())),
+  );
+
+  expect(responses.map((response) => response.status)).toEqual(Array(12).fill(200));
+});
