@@ -12,6 +12,27 @@ const nodeProject = {
   },
 };
 
+function createFlowProject(platform, otherPlatform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/flow/**/*.test.js', `!**/*.${otherPlatform}.test.js`],
+    resolver: '<rootDir>/test/flow/support/resolver.cjs',
+    setupFiles: ['<rootDir>/test/flow/support/mockLibraries.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/flow/support/setUpEnvironment.js'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+      ],
+    },
+    transformIgnorePatterns: [
+      '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|gifted-charts-core)',
+      '/node_modules/(@react-native/babel-preset|react-native-worklets/plugin)/',
+    ],
+  };
+}
+
 export default {
   globalSetup: '<rootDir>/test/support/globalSetup.js',
   globalTeardown: '<rootDir>/test/support/globalTeardown.js',
@@ -24,5 +45,14 @@ export default {
     },
     { ...nodeProject, displayName: 'api', testMatch: ['<rootDir>/test/api/**/*.test.js'] },
     { ...nodeProject, displayName: 'fault', testMatch: ['<rootDir>/test/fault/**/*.test.js'] },
+    {
+      ...nodeProject,
+      displayName: 'browser',
+      testMatch: ['<rootDir>/test/browser/**/*.test.js'],
+      globalSetup: '<rootDir>/test/browser/support/globalSetup.js',
+      globalTeardown: '<rootDir>/test/browser/support/globalTeardown.js',
+    },
+    createFlowProject('ios', 'android'),
+    createFlowProject('android', 'ios'),
   ],
 };

@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+import App from './App';
+import { parseApiUrl } from './src/config/apiUrl';
+import nativeAdapters from './src/platform/nativeAdapters';
+
+const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isDevelopmentBuild: __DEV__ });
+
+function NativeApp() {
+  return <App platformAdapters={nativeAdapters} apiUrl={apiUrl} />;
+}
+
+registerRootComponent(NativeApp);

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { COLOR_TOKENS, RADIUS_TOKENS, SIZE_TOKENS, SPACING_TOKENS } from '../constants/theme';
+import AppText from './AppText';
+import Field from './Field';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+function Choice({
+  label,
+  accessibilityLabel = label,
+  selectedIcon,
+  selectedColor = COLOR_TOKENS.charcoal,
+  isSelected,
+  onPress,
+}) {
+  const contentColor = isSelected ? COLOR_TOKENS.textInverse : COLOR_TOKENS.charcoal;
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={accessibilityLabel}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[
+        styles.choice,
+        isSelected && { borderColor: selectedColor, backgroundColor: selectedColor },
+      ]}
+    >
+      {isSelected && selectedIcon && (
+        <Icon name={selectedIcon} size={SIZE_TOKENS.mediumIcon} color={contentColor} />
+      )}
+      <AppText variant="label" color={contentColor} maxFontSizeMultiplier={1.4} isCentered>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** A row of large radio buttons. options is [{ value, label, accessibilityLabel?, selectedIcon?, selectedColor? }]. */
+export default function ChoiceGroup({ options, value, onChange, ...fieldProps }) {
+  return (
+    <Field {...fieldProps}>
+      <View role="radiogroup" style={styles.row}>
+        {options.map((option) => (
+          <Choice
+            key={option.value}
+            {...option}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING_TOKENS.xs },
+  choice: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING_TOKENS.xs,
+    minHeight: SIZE_TOKENS.glovedTouchTarget,
+    paddingHorizontal: 2,
+    borderWidth: 1.5,
+    borderColor: COLOR_TOKENS.inputBorder,
+    borderRadius: RADIUS_TOKENS.control,
+    backgroundColor: COLOR_TOKENS.card,
+  },
+});

@@ -1,0 +1,72 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { SPACING_TOKENS } from '../constants/theme';
+import usePullToRefresh from '../hooks/usePullToRefresh';
+import useScrollContentStyle from '../hooks/useScrollContentStyle';
+import { getErrorMessage } from '../utils/errorMessages';
+import Button from './Button';
+import LoadingIndicator from './LoadingIndicator';
+import Notice from './Notice';
+import QueryStatus from './QueryStatus';
+
+function RetryNotice({ title, error, onRetry }) {
+  return (
+    <Notice severity="warning" title={title} message={getErrorMessage(error)}>
+      <Button label="Try again" variant="outline" onPress={onRetry} />
+    </Notice>
+  );
+}
+
+function NextPageStatus({ query }) {
+  if (query.isFetchingNextPage) {
+    return <LoadingIndicator />;
+  }
+  if (query.isFetchNextPageError) {
+    return (
+      <RetryNotice title="Couldn't load more" error={query.error} onRetry={query.fetchNextPage} />
+    );
+  }
+  return null;
+}
+
+/** Shows a usePagedQuery result, with pull to refresh, endless scroll and every query state. */
+export default function PagedList({ query, header, emptyState, ...flatListProps }) {
+  const contentStyle = useScrollContentStyle();
+  const refreshProps = usePullToRefresh(query.refetch);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+      query.fetchNextPage();
+    }
+  }
+
+  const listHeader = (header || query.isRefetchError) && (
+    <View style={styles.header}>
+      {header}
+      {query.isRefetchError && (
+        <RetryNotice
+          title="This list may be out of date"
+          error={query.error}
+          onRetry={query.refetch}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <FlatList
+      data={query.data}
+      ListHeaderComponent={listHeader || null}
+      ListEmptyComponent={query.data ? emptyState : <QueryStatus query={query} />}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      onEndReached={loadNextPage}
+      contentContainerStyle={contentStyle}
+      keyboardShouldPersistTaps="handled"
+      {...refreshProps}
+      {...flatListProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING_TOKENS.md },
+});

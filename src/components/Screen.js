@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+import { COLOR_TOKENS } from '../constants/theme';
+import ActionBar from './ActionBar';
+import OfflineBanner from './OfflineBanner';
+import ScreenHeader from './ScreenHeader';
+
+/** The frame of every signed-in screen. actionBar is the content of the fixed bottom bar. */
+export default function Screen({ title, headerAction, actionBar, children }) {
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader title={title} action={headerAction} />
+      <OfflineBanner />
+      <View style={styles.content}>{children}</View>
+      {actionBar && <ActionBar>{actionBar}</ActionBar>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: COLOR_TOKENS.page },
+  content: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+export const SCREEN_ACCESS = Object.freeze({
+  SIGNED_OUT: 'signedOut',
+  MEMBER: 'member',
+  ADMIN: 'admin',
+});

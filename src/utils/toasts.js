@@ -1,0 +1,16 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { getErrorMessage } from './errorMessages';
+
+function showToast(type, message) {
+  Toast.show({ type, text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showSuccessToast(message) {
+  showToast('success', message);
+}
+
+export function showErrorToast(error) {
+  showToast('error', getErrorMessage(error));
+}

@@ -1,0 +1,28 @@
+import { format } from 'node:util';
+import { configure } from '@testing-library/react-native';
+import { startClock, stopClock } from './clock';
+import { installFakes, switchToNewPhone } from './phone';
+
+const ASYNC_QUERY_TIMEOUT_MS = 15_000;
+
+// Real responses update the app at any moment, so no act() scope can contain every update.
+global.IS_REACT_ACT_ENVIRONMENT = false;
+
+configure({ asyncUtilTimeout: ASYNC_QUERY_TIMEOUT_MS });
+installFakes();
+
+// Collected instead of thrown, because the app could catch an exception.
+const consoleMessages = [];
+for (const level of ['error', 'warn']) {
+  console[level] = (...values) => consoleMessages.push(`console.${level}: ${format(...values)}`);
+}
+
+beforeEach(startClock);
+
+afterEach(async () => {
+  await switchToNewPhone();
+  stopClock();
+  if (consoleMessages.length > 0) {
+    throw new Error(consoleMessages.splice(0).join('\n\n'));
+  }
+});
