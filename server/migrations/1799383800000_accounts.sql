@@ -3,6 +3,11 @@
 -- Sorts digit sequences by value ("2" before "10") and letters without regard to case.
 CREATE COLLATION natural_order (provider = icu, locale = 'und-u-kn-true');
 
+-- The format of JavaScript's Date.prototype.toISOString, in any session time zone.
+CREATE FUNCTION format_timestamp(instant timestamptz) RETURNS text
+  LANGUAGE sql STABLE PARALLEL SAFE
+  RETURN to_char(instant AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
 -- Timestamps have millisecond precision, so a JavaScript Date in a cursor matches its row exactly.
 CREATE TABLE organizations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -24,7 +29,9 @@ CREATE TABLE users (
 CREATE TABLE members (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   org_id uuid NOT NULL REFERENCES organizations,
-  user_id uuid NOT NULL UNIQUE REFERENCES users ON DELETE CASCADE,
+  -- NULL between the deletion of the organization and its purge. Deleting a member updates each of
+  -- their inspections, which is too slow to do for a whole organization in one request.
+  user_id uuid UNIQUE REFERENCES users ON DELETE CASCADE,
   display_name text COLLATE natural_order NOT NULL,
   role text NOT NULL CHECK (role IN ('admin', 'driver')),
   active boolean NOT NULL DEFAULT true,

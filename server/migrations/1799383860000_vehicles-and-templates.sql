@@ -16,7 +16,21 @@ CREATE TABLE vehicles (
   mileage_corrected_at timestamptz(3),
   last_inspected_at timestamptz(3),
   archived boolean NOT NULL DEFAULT false,
-  updated_at timestamptz(3) NOT NULL DEFAULT now()
+  updated_at timestamptz(3) NOT NULL DEFAULT now(),
+
+  -- The counters keep the cost of the vehicle list and the dashboard independent of the number of
+  -- inspections. A submission, review or resolution locks the vehicle row before any other row and
+  -- updates the counters in the same transaction.
+  unreviewed_count integer NOT NULL DEFAULT 0,
+  open_defect_count integer NOT NULL DEFAULT 0,
+  resolved_defect_count integer NOT NULL DEFAULT 0,
+  service_status text NOT NULL GENERATED ALWAYS AS (
+    CASE
+      WHEN open_defect_count > 0 THEN 'certification_required'
+      WHEN resolved_defect_count > 0 THEN 'acknowledgment_required'
+      ELSE 'ready'
+    END
+  ) STORED
 );
 CREATE UNIQUE INDEX vehicles_unit_number_unique ON vehicles (org_id, lower(unit_number));
 CREATE INDEX vehicles_unit_number_index ON vehicles (org_id, archived, unit_number);

@@ -42,6 +42,11 @@ CREATE INDEX inspections_status_index ON inspections (org_id, status, received_a
 CREATE INDEX inspections_vehicle_index ON inspections (vehicle_id, received_at, id);
 CREATE INDEX inspections_driver_index ON inspections (driver_member_id, received_at, id);
 CREATE INDEX inspections_reviewed_by_index ON inspections (reviewed_by) WHERE reviewed_by IS NOT NULL;
+CREATE INDEX inspections_vehicle_submitted_at_index ON inspections (vehicle_id, submitted_at, id);
+-- The inspection list filters by submitted_at and sorts by received_at. This index finds the few
+-- reports that arrived long after the end of a date range.
+CREATE INDEX inspections_late_upload_index ON inspections (org_id, received_at, id, submitted_at)
+  WHERE received_at - submitted_at > interval '1 hour';
 
 -- Rows are never updated. inspection_id has no foreign key, whose check would run once per row:
 -- results are inserted in the same statement as their inspection and purged with it.
