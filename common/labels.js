@@ -4,6 +4,8 @@ import { VEHICLE_TYPE } from './enums.js';
 
 export const DELETED_MEMBER_NAME = 'Deleted user';
 
+export const ADDITIONAL_DEFECT_SECTION = 'Other defects';
+
 export const MEMBER_ROLE_LABELS = { admin: 'Administrator', driver: 'Driver' };
 
 export const VEHICLE_TYPE_LABELS = {

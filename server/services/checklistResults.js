@@ -1,6 +1,6 @@
 // Matches the item results of a submission to the template version that the driver saw.
 
-const ADDITIONAL_DEFECT_SECTION = 'Other defects';
+import { ADDITIONAL_DEFECT_SECTION } from '@rigwalk/common';
 
 /** Returns the field errors of itemResults. templateItemsById is undefined for an unknown version. */
 export function validateChecklistResults(itemResults, templateItemsById) {
