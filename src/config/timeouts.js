@@ -5,7 +5,7 @@ export const UPLOAD_TIMEOUT_MS = 120_000;
 // because the phone's clock can differ from the server's.
 export const ACCESS_TOKEN_REFRESH_INTERVAL_MS = 14 * 60_000;
 export const ACCOUNT_POLL_INTERVAL_MS = 60_000;
-export const LARGE_FLEET_CACHE_MAX_AGE_MS = 15 * 60_000;
+export const FLEET_REFRESH_INTERVAL_MS = 15 * 60_000;
 
 export const INITIAL_RETRY_DELAY_MS = 1000;
 export const MAX_RETRY_DELAY_MS = 60_000;

@@ -11,6 +11,10 @@ export function showSuccessToast(message) {
   showToast('success', message);
 }
 
+export function showFailureToast(message) {
+  showToast('error', message);
+}
+
 export function showErrorToast(error) {
-  showToast('error', getErrorMessage(error));
+  showFailureToast(getErrorMessage(error));
 }

@@ -1,0 +1,3 @@
+export function getDashboard(httpClient) {
+  return httpClient.get('/dashboard');
+}

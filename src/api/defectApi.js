@@ -1,0 +1,3 @@
+export function listDefects(httpClient, params) {
+  return httpClient.get('/defects', { params });
+}

@@ -1,0 +1,3 @@
+export function listMembers(httpClient, params) {
+  return httpClient.get('/members', { params });
+}

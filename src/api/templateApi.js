@@ -1,0 +1,3 @@
+export function listTemplates(httpClient, params) {
+  return httpClient.get('/templates', { params });
+}
