@@ -1,31 +1,16 @@
-import { execFileSync } from 'node:child_process';
 import { mkdtempSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { EXPO_CLI_PATH, EXPO_OFFLINE_ENVIRONMENT } from '../../../dev/expoCli.js';
+import { runExpoCommand } from '../../../dev/expoCli.js';
 
 /** Exports the preview once for all browser tests. Jest calls this only when one of them runs. */
 export default function exportPreview() {
   const outputDirectory = mkdtempSync(path.join(os.tmpdir(), 'rigwalk-preview-'));
   process.env.TEST_PREVIEW_DIRECTORY = outputDirectory;
 
-  execFileSync(
-    process.execPath,
-    [
-      EXPO_CLI_PATH,
-      'export',
-      'dev/preview',
-      '--platform',
-      'web',
-      '--no-minify',
-      '--output-dir',
-      outputDirectory,
-    ],
+  runExpoCommand(
+    ['export', 'dev/preview', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
     // Jest sets NODE_ENV to "test", which would select Babel's test configuration.
-    {
-      env: { ...process.env, ...EXPO_OFFLINE_ENVIRONMENT, NODE_ENV: 'production' },
-      stdio: 'pipe',
-      encoding: 'utf8',
-    },
+    { NODE_ENV: 'production' },
   );
 }
