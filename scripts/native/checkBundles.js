@@ -4,7 +4,7 @@ import path from 'node:path';
 import process from 'node:process';
 import { runExpoCommand } from '../../dev/expoCli.js';
 import { ADMIN_ACCOUNT, DRIVER_ACCOUNTS, TEST_LOGIN_PASSWORD } from '../../dev/testLogins.js';
-import readJsonFile from './readJsonFile.js';
+import readJsonFile from '../readJsonFile.js';
 
 const PLATFORMS = ['android', 'ios'];
 const MAX_BUNDLE_BYTES = 6_000_000;

@@ -5,7 +5,7 @@ import path from 'node:path';
 import plistModule from '@expo/plist';
 import configPlugins from 'expo/config-plugins.js';
 import { runExpoCommand } from '../../dev/expoCli.js';
-import readJsonFile from './readJsonFile.js';
+import readJsonFile from '../readJsonFile.js';
 
 const { getMainApplicationOrThrow, readAndroidManifestAsync } =
   configPlugins.AndroidConfig.Manifest;
