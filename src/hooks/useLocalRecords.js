@@ -19,6 +19,11 @@ function sortNewestFirst(records, timeFieldName) {
   );
 }
 
+function listDrafts(recordsById) {
+  const drafts = Object.values(recordsById).filter(({ status }) => status === RECORD_STATUS.DRAFT);
+  return sortNewestFirst(drafts, 'started_at');
+}
+
 /** Returns undefined once the record has been delivered or discarded. */
 export function useLocalRecord(recordId) {
   return useRecordSelector((recordsById) => recordsById[recordId]);
@@ -28,14 +33,15 @@ export function useLocalPhoto(recordId, itemId) {
   return useRecordSelector((recordsById) => recordsById[recordId]?.photos[itemId]);
 }
 
+export function useVehicleDraft(vehicleId) {
+  return useRecordSelector((recordsById) =>
+    listDrafts(recordsById).find((draft) => draft.vehicle.id === vehicleId),
+  );
+}
+
 /** Newest first. */
 export function useDraftIds() {
-  return useRecordSelector((recordsById) => {
-    const drafts = Object.values(recordsById).filter(
-      ({ status }) => status === RECORD_STATUS.DRAFT,
-    );
-    return sortNewestFirst(drafts, 'started_at').map((draft) => draft.id);
-  });
+  return useRecordSelector((recordsById) => listDrafts(recordsById).map((draft) => draft.id));
 }
 
 /** Returns the queued and failed records, newest first. */

@@ -11,6 +11,7 @@ import inspectionScreens from '../screens/inspections';
 import memberScreens from '../screens/members';
 import menuScreens from '../screens/menu';
 import settingsScreens from '../screens/settings';
+import startInspectionScreens from '../screens/startInspection';
 import templateScreens from '../screens/templates';
 import vehicleScreens from '../screens/vehicles';
 import { SCREEN_ACCESS } from './screenAccess';
@@ -22,6 +23,7 @@ const SCREENS = [
   ...authScreens,
   ...homeScreens,
   ...menuScreens,
+  ...startInspectionScreens,
   ...inspectionFormScreens,
   ...inspectionScreens,
   ...defectScreens,

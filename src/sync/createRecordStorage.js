@@ -23,6 +23,10 @@ export default function createRecordStorage({ memberId, storage, fileStore }) {
   const writeMutex = new Mutex();
   const photoFileNamePrefix = `photo-${memberId}-`;
 
+  function getRecord(recordId) {
+    return store.getState().recordsById[recordId];
+  }
+
   function listRecords() {
     return Object.values(store.getState().recordsById);
   }
@@ -69,7 +73,7 @@ export default function createRecordStorage({ memberId, storage, fileStore }) {
    */
   function updateRecord(recordId, createNextRecord) {
     return writeMutex.runExclusive(async () => {
-      const record = store.getState().recordsById[recordId];
+      const record = getRecord(recordId);
       const nextRecord = record && createNextRecord(record);
       if (nextRecord === record) {
         return;
@@ -94,6 +98,7 @@ export default function createRecordStorage({ memberId, storage, fileStore }) {
 
   return {
     store,
+    getRecord,
     listRecords,
     loadRecords,
     insertRecord,

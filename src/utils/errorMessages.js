@@ -17,6 +17,9 @@ const MESSAGES_BY_STATUS = {
   503: 'Rigwalk is unavailable right now. Try again in a moment.',
 };
 
+export const STORAGE_FAILURE_MESSAGE =
+  "Couldn't save on this phone. Free up some storage and try again.";
+
 const DEFAULT_MESSAGE = 'Something went wrong. Try again.';
 
 function joinFieldMessages(fieldErrors = []) {

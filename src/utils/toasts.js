@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { getErrorMessage } from './errorMessages';
+import { getErrorMessage, STORAGE_FAILURE_MESSAGE } from './errorMessages';
 
 function showToast(type, message) {
   Toast.show({ type, text1: message });
@@ -17,4 +17,8 @@ export function showFailureToast(message) {
 
 export function showErrorToast(error) {
   showFailureToast(getErrorMessage(error));
+}
+
+export function showStorageFailureToast() {
+  showFailureToast(STORAGE_FAILURE_MESSAGE);
 }
