@@ -29,14 +29,25 @@ function NextPageStatus({ query }) {
 }
 
 /** Shows a usePagedQuery result, with pull to refresh, endless scroll and every query state. */
-export default function PagedList({ query, header, emptyState, ...flatListProps }) {
+export default function PagedList({
+  query,
+  header,
+  emptyState,
+  refreshData = query.refetch,
+  ...flatListProps
+}) {
   const contentStyle = useScrollContentStyle();
-  const refreshProps = usePullToRefresh(query.refetch);
+  const refreshProps = usePullToRefresh(refreshData);
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      query.fetchNextPage();
+  async function loadNextPage() {
+    if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) {
+      return;
     }
+    if (query.isRefetching) {
+      // Waits for the running refetch, which fetchNextPage would cancel.
+      await query.refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage();
   }
 
   const listHeader = (header || query.isRefetchError) && (
@@ -46,7 +57,7 @@ export default function PagedList({ query, header, emptyState, ...flatListProps 
         <RetryNotice
           title="This list may be out of date"
           error={query.error}
-          onRetry={query.refetch}
+          onRetry={refreshData}
         />
       )}
     </View>

@@ -1,21 +1,25 @@
 import { formatVehicleName } from '@rigwalk/common';
+import { COLOR_TOKENS } from '../constants/theme';
 import useSearch from '../hooks/useSearch';
-import useVehicleList from '../hooks/useVehicleList';
+import useVehicleListWithArchived from '../hooks/useVehicleListWithArchived';
 import { formatVehicleDescription } from '../utils/textFormats';
 import FilterSheet from './FilterSheet';
+
+const ARCHIVED_STATUS_STYLE = { label: 'Archived', color: COLOR_TOKENS.neutral };
 
 function createOption(vehicle) {
   return {
     value: vehicle.id,
     label: formatVehicleName(vehicle),
     description: formatVehicleDescription(vehicle),
+    statusStyle: vehicle.archived ? ARCHIVED_STATUS_STYLE : null,
   };
 }
 
 /** Takes selectedOption, onSelect and onClose, as FilterSheet describes them. */
 export default function VehicleFilterSheet(sheetProps) {
   const { search, searchProps } = useSearch('Search vehicles');
-  const query = useVehicleList({ search });
+  const query = useVehicleListWithArchived({ search });
 
   return (
     <FilterSheet

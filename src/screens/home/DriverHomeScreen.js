@@ -1,6 +1,5 @@
 import { RefreshControl, ScrollView } from 'react-native';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
 import InspectionListItem from '../../components/InspectionListItem';
 import QueryStatus from '../../components/QueryStatus';
 import Screen from '../../components/Screen';
@@ -14,23 +13,14 @@ import {
 } from '../../hooks/useOfflineCache';
 import usePullToRefresh from '../../hooks/usePullToRefresh';
 import useScrollContentStyle from '../../hooks/useScrollContentStyle';
+import DriverEmptyState from './DriverEmptyState';
 import LocalRecordSections from './LocalRecordSections';
 import StartInspectionButton from './StartInspectionButton';
 import useDeliveredInspections from './useDeliveredInspections';
 
 function EmptyHistory({ download }) {
   const isDownloaded = useCachedFleet().updated_at !== null || download.isSuccess;
-
-  if (!isDownloaded) {
-    return <QueryStatus query={download} />;
-  }
-  return (
-    <EmptyState
-      icon="fact-check"
-      title="No inspections yet"
-      hint="Tap Start inspection before your first trip."
-    />
-  );
+  return isDownloaded ? <DriverEmptyState /> : <QueryStatus query={download} />;
 }
 
 export default function DriverHomeScreen({ navigation }) {

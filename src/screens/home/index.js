@@ -1,4 +1,8 @@
 import { SCREEN_ACCESS } from '../../navigation/screenAccess';
-import DriverHomeScreen from './DriverHomeScreen';
+import HomeScreen from './HomeScreen';
+import InspectionListScreen from './InspectionListScreen';
 
-export default [{ name: 'Home', component: DriverHomeScreen, access: SCREEN_ACCESS.MEMBER }];
+export default [
+  { name: 'Home', component: HomeScreen, access: SCREEN_ACCESS.MEMBER },
+  { name: 'InspectionList', component: InspectionListScreen, access: SCREEN_ACCESS.MEMBER },
+];

@@ -1,0 +1,85 @@
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING_TOKENS } from '../constants/theme';
+import { usePlatform } from '../context/PlatformContext';
+import useCurrentDate from '../hooks/useCurrentDate';
+import { formatDate } from '../utils/dateFormats';
+import {
+  findDateRangePreset,
+  formatCalendarDate,
+  getDateRangePresets,
+  setDateRangeBound,
+} from '../utils/dateRanges';
+import Button from './Button';
+import FieldError from './FieldError';
+import FilterChip from './FilterChip';
+import FilterChipRow from './FilterChipRow';
+import SelectField from './SelectField';
+
+const BOUND_LABELS = { from: 'From', to: 'To' };
+
+/** Edits a `{ from, to }` range through presets or a date picker. */
+export default function DateRangeFields({ range, errorMessage, onChange }) {
+  const { DatePicker } = usePlatform();
+  const currentDate = useCurrentDate();
+  const [openBoundName, setOpenBoundName] = useState(null);
+  const activePreset = findDateRangePreset(range, currentDate);
+  const closePicker = () => setOpenBoundName(null);
+
+  function selectRange(selectedRange) {
+    closePicker();
+    onChange(selectedRange);
+  }
+
+  function selectDate(date) {
+    selectRange(setDateRangeBound(range, openBoundName, formatCalendarDate(date)));
+  }
+
+  return (
+    <View style={styles.container}>
+      <FilterChipRow>
+        {Object.values(getDateRangePresets(currentDate)).map((preset) => (
+          <FilterChip
+            key={preset.label}
+            label={preset.label}
+            isActive={preset.label === activePreset?.label}
+            onPress={() => selectRange(preset.range)}
+          />
+        ))}
+      </FilterChipRow>
+      <View style={styles.bounds}>
+        {Object.entries(BOUND_LABELS).map(([boundName, label]) => (
+          <View key={boundName} style={styles.bound}>
+            <SelectField
+              label={label}
+              valueText={formatDate(range[boundName])}
+              icon={boundName === openBoundName ? 'edit-calendar' : 'event'}
+              onPress={() => setOpenBoundName(boundName)}
+            />
+          </View>
+        ))}
+      </View>
+      <FieldError message={errorMessage} />
+      {openBoundName && (
+        <>
+          <DatePicker
+            key={openBoundName}
+            value={parseISO(range[openBoundName])}
+            maximumDate={parseISO(currentDate)}
+            accessibilityLabel={`${BOUND_LABELS[openBoundName]} date`}
+            onSelect={selectDate}
+            onDismiss={closePicker}
+          />
+          <Button label="Close calendar" variant="text" onPress={closePicker} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING_TOKENS.sm },
+  bounds: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING_TOKENS.md },
+  bound: { flexGrow: 1, flexBasis: 156 },
+});

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import Screen from '../../components/Screen';
+import SectionTitle from '../../components/SectionTitle';
+import { useSession } from '../../context/SessionContext';
+import useDashboard from '../../hooks/useDashboard';
+import useInspectionList from '../../hooks/useInspectionList';
+import DashboardTiles from './DashboardTiles';
+import InspectionFeedList from './InspectionFeedList';
+import InspectionFilterChips from './InspectionFilterChips';
+import { createListParams, EMPTY_FILTERS, hasActiveFilter } from './inspectionFilters';
+import LocalRecordSections from './LocalRecordSections';
+import SetupSteps from './SetupSteps';
+import StartInspectionButton from './StartInspectionButton';
+import useDeliveredInspections from './useDeliveredInspections';
+
+export default function AdminHomeScreen() {
+  const { organization } = useSession();
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const dashboard = useDashboard();
+  const query = useInspectionList(createListParams(filters));
+  const inspections = useDeliveredInspections(query.data);
+  const isNewOrganization = query.data?.length === 0 && !hasActiveFilter(filters);
+
+  const header = (
+    <>
+      <DashboardTiles dashboard={dashboard} />
+      <LocalRecordSections />
+      {isNewOrganization && dashboard.data && <SetupSteps counts={dashboard.data} />}
+      <SectionTitle title="Inspections" />
+      {!isNewOrganization && <InspectionFilterChips filters={filters} onChange={setFilters} />}
+    </>
+  );
+
+  return (
+    <Screen title={organization.name} actionBar={<StartInspectionButton />}>
+      <InspectionFeedList
+        filters={filters}
+        query={query}
+        data={inspections}
+        header={header}
+        refreshData={() => Promise.all([query.refetch(), dashboard.refetch()])}
+      />
+    </Screen>
+  );
+}

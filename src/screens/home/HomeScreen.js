@@ -1,0 +1,8 @@
+import { useSession } from '../../context/SessionContext';
+import AdminHomeScreen from './AdminHomeScreen';
+import DriverHomeScreen from './DriverHomeScreen';
+
+export default function HomeScreen({ navigation }) {
+  const { isAdmin } = useSession();
+  return isAdmin ? <AdminHomeScreen /> : <DriverHomeScreen navigation={navigation} />;
+}
