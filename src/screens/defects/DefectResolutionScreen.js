@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  RESOLUTION_STATEMENTS,
+  RESOLUTION_TYPE,
+  RESOLUTION_TYPE_LABELS,
+  resolutionSchema,
+} from '@rigwalk/common';
+import { useController, useForm } from 'react-hook-form';
+import Card from '../../components/Card';
+import ChoiceGroup from '../../components/ChoiceGroup';
+import FormTextField from '../../components/FormTextField';
+import Screen from '../../components/Screen';
+import ScreenScrollView from '../../components/ScreenScrollView';
+import SectionTitle from '../../components/SectionTitle';
+import SignatureFields from '../../components/SignatureFields';
+import SubmitButton from '../../components/SubmitButton';
+import useFormSubmission from '../../hooks/useFormSubmission';
+import { useResolveDefect } from '../../hooks/useInspectionMutations';
+import useUnsavedChangesGuard from '../../hooks/useUnsavedChangesGuard';
+import createOptions from '../../utils/createOptions';
+import { showSuccessToast } from '../../utils/toasts';
+import DefectSummaryCard from './DefectSummaryCard';
+
+const RESOLUTION_TYPE_OPTIONS = createOptions(RESOLUTION_TYPE_LABELS);
+
+const NOTE_PLACEHOLDERS = {
+  [RESOLUTION_TYPE.REPAIRED]: 'What was repaired?',
+  [RESOLUTION_TYPE.REPAIR_UNNECESSARY]: 'Why is the vehicle safe without a repair?',
+};
+
+/**
+ * route.params.defect has an item result's id, inspection_id, item_label, note, photo_key and
+ * reported_at, and its vehicle's unit_number and vehicle_type.
+ */
+export default function DefectResolutionScreen({ navigation, route }) {
+  const { defect } = route.params;
+  const resolveDefect = useResolveDefect();
+  const form = useForm({
+    resolver: zodResolver(resolutionSchema),
+    defaultValues: {
+      item_result_id: defect.id,
+      resolution_type: RESOLUTION_TYPE.REPAIRED,
+      resolution_note: '',
+      mechanic_name: '',
+      signature_name: '',
+      signature_confirmed: false,
+    },
+  });
+  const { control } = form;
+  const { field: typeField } = useController({ control, name: 'resolution_type' });
+  const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
+
+  const submission = useFormSubmission(form, async (resolution) => {
+    await resolveDefect({ inspectionId: defect.inspection_id, resolution });
+    showSuccessToast('Defect resolved');
+    disableGuard();
+    navigation.goBack();
+  });
+
+  function changeResolutionType(resolutionType) {
+    if (resolutionType !== typeField.value) {
+      typeField.onChange(resolutionType);
+      // A confirmation applies only to the statement that was displayed with it.
+      form.setValue('signature_confirmed', false);
+    }
+  }
+
+  return (
+    <Screen
+      title="Resolve defect"
+      actionBar={<SubmitButton label="Sign and resolve" submission={submission} />}
+    >
+      <ScreenScrollView>
+        <DefectSummaryCard defect={defect} />
+        <SectionTitle title="Resolution" hasRule />
+        <ChoiceGroup
+          options={RESOLUTION_TYPE_OPTIONS}
+          value={typeField.value}
+          onChange={changeResolutionType}
+        />
+        <FormTextField
+          control={control}
+          name="resolution_note"
+          label="Note"
+          placeholder={NOTE_PLACEHOLDERS[typeField.value]}
+          maxLength={MAX_NOTE_LENGTH}
+          multiline
+        />
+        <FormTextField
+          control={control}
+          name="mechanic_name"
+          label="Mechanic"
+          labelDetail="Optional"
+          placeholder="Person or shop"
+          maxLength={MAX_NAME_LENGTH}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        <SectionTitle title="Signature" hasRule />
+        <Card>
+          <SignatureFields control={control} statement={RESOLUTION_STATEMENTS[typeField.value]} />
+        </Card>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

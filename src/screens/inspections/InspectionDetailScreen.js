@@ -1,0 +1,53 @@
+import Notice from '../../components/Notice';
+import QueryStatus from '../../components/QueryStatus';
+import Screen from '../../components/Screen';
+import useInspection from '../../hooks/useInspection';
+import usePullToRefresh from '../../hooks/usePullToRefresh';
+import { getErrorMessage } from '../../utils/errorMessages';
+import DeliveryNotice from './DeliveryNotice';
+import InspectionActions from './InspectionActions';
+import InspectionReport from './InspectionReport';
+
+export default function InspectionDetailScreen({ route }) {
+  const { inspectionId, isReceipt = false } = route.params;
+  const { inspection, isOnServer, query } = useInspection(inspectionId);
+  const refreshProps = usePullToRefresh(query.refetch);
+  const title = isReceipt ? 'Receipt' : 'Inspection';
+
+  if (!inspection) {
+    return (
+      <Screen title={title}>
+        <QueryStatus query={query} />
+      </Screen>
+    );
+  }
+
+  const notices = (
+    <>
+      <DeliveryNotice inspectionId={inspectionId} isReceipt={isReceipt} />
+      {query.isRefetchError && !isReceipt && (
+        <Notice
+          severity="warning"
+          title="This may be out of date"
+          message={getErrorMessage(query.error)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={title}
+      actionBar={
+        <InspectionActions inspection={inspection} isOnServer={isOnServer} isReceipt={isReceipt} />
+      }
+    >
+      <InspectionReport
+        inspection={inspection}
+        isOnServer={isOnServer}
+        notices={notices}
+        {...refreshProps}
+      />
+    </Screen>
+  );
+}
