@@ -5,6 +5,7 @@ export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_CURSOR_LENGTH = 1000;
 export const MAX_SEARCH_LENGTH = 80;
+export const MAX_INSPECTION_ID_FILTER_COUNT = 100;
 
 export const MIN_ORGANIZATION_NAME_LENGTH = 2;
 export const MAX_NAME_LENGTH = 80;
@@ -31,6 +32,7 @@ export const MAX_TEMPLATE_ITEM_COUNT = 200;
 export const MAX_LABEL_LENGTH = 80;
 
 export const MAX_ADDITIONAL_DEFECT_COUNT = 20;
+export const MAX_ACKNOWLEDGED_DEFECT_COUNT = 5000;
 export const MIN_NOTE_LENGTH = 3;
 export const MAX_NOTE_LENGTH = 1000;
 export const MAX_REMARKS_LENGTH = 4000;

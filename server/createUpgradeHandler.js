@@ -10,7 +10,13 @@ export default function createUpgradeHandler(app) {
     socket.on('error', () => socket.destroy());
 
     const response = new ServerResponse(request);
-    response.assignSocket(socket);
+    try {
+      response.assignSocket(socket);
+    } catch {
+      // The handshake was pipelined behind a request whose response still uses the socket.
+      socket.destroy();
+      return;
+    }
     response.setHeader('Connection', 'close');
     response.on('finish', () => socket.destroySoon());
 

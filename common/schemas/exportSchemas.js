@@ -1,5 +1,5 @@
-import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
 import * as z from 'zod';
 import { MAX_EXPORT_MONTH_COUNT } from '../limits.js';
 import { calendarDateSchema, idSchema } from './fieldSchemas.js';
@@ -7,7 +7,7 @@ import { validateDateOrder } from './inspectionSchemas.js';
 
 // Both dates are inclusive, so January 1 to the next January 1 is one day over 12 months.
 function isWithinMonthLimit({ from, to }) {
-  return differenceInMonths(parseISO(to), parseISO(from)) < MAX_EXPORT_MONTH_COUNT;
+  return subMonths(parseISO(to), MAX_EXPORT_MONTH_COUNT) < parseISO(from);
 }
 
 export const exportQuerySchema = z

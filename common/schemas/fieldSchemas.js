@@ -19,11 +19,12 @@ const STORABLE_TEXT_PATTERN = /^[^\0\uD800-\uDFFF]*$/u;
 // Separators are accepted only between groups of three digits, so "1204,5" is not read as 12045.
 const TYPED_INTEGER_PATTERN = /^(\d+|\d{1,3}([,\s]\d{3})+)$/;
 
+// abort keeps oversized text from later checks, whose patterns can take quadratic time.
 function createTextSchema(maxLength, typeMessage) {
   return z
     .string(typeMessage)
     .trim()
-    .max(maxLength, `Use ${formatInteger(maxLength)} characters or fewer`)
+    .max(maxLength, { error: `Use ${formatInteger(maxLength)} characters or fewer`, abort: true })
     .refine((text) => STORABLE_TEXT_PATTERN.test(text), 'Remove the unsupported character');
 }
 

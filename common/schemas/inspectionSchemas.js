@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { FUEL_LEVEL, INSPECTION_STATUS, INSPECTION_TYPE, ITEM_RESULT } from '../enums.js';
 import {
+  MAX_ACKNOWLEDGED_DEFECT_COUNT,
   MAX_ADDITIONAL_DEFECT_COUNT,
+  MAX_INSPECTION_ID_FILTER_COUNT,
   MAX_LABEL_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_REMARKS_LENGTH,
@@ -79,15 +81,28 @@ export const inspectionSubmissionSchema = z.object({
     .min(1)
     .max(MAX_TEMPLATE_ITEM_COUNT + MAX_ADDITIONAL_DEFECT_COUNT, 'This report has too many items')
     .superRefine(validateItemResultList),
-  acknowledged_defect_ids: z.array(idSchema, 'Not a valid list of defects').optional(),
+  acknowledged_defect_ids: z
+    .array(idSchema, 'Not a valid list of defects')
+    .max(MAX_ACKNOWLEDGED_DEFECT_COUNT, 'This report signs off too many defects')
+    .optional(),
   remarks: createOptionalTextSchema(MAX_REMARKS_LENGTH),
   ...signatureFields,
   started_at: timestampSchema,
   submitted_at: timestampSchema,
 });
 
+const idListSchema = z
+  .string('Separate the IDs with commas')
+  .transform((text) => text.split(','))
+  .pipe(
+    z
+      .array(idSchema)
+      .max(MAX_INSPECTION_ID_FILTER_COUNT, `Use ${MAX_INSPECTION_ID_FILTER_COUNT} IDs or fewer`),
+  );
+
 export const inspectionListQuerySchema = pageQuerySchema
   .extend({
+    ids: idListSchema.optional(),
     status: z.enum(INSPECTION_STATUS, 'Choose Submitted or Reviewed').optional(),
     vehicle: idSchema.optional(),
     driver: idSchema.optional(),

@@ -1,12 +1,12 @@
 import ApiError, { createNotFoundError } from '../ApiError.js';
 import { runTransaction } from '../models/database.js';
+import { lockOrganization } from '../models/organizationModel.js';
 import {
   clearDefaultTemplate,
   findTemplate,
   findTemplatePage,
   insertTemplate,
   insertTemplateVersion,
-  lockTemplates,
 } from '../models/templateModel.js';
 
 async function loadTemplate(database, { orgId, templateId }) {
@@ -51,7 +51,8 @@ export async function createTemplate(request, response) {
   const { body } = request.validated;
 
   const template = await runTransaction(request.app.locals.pool, async (client) => {
-    await lockTemplates(client, { orgId });
+    // Locking template rows would not cover two concurrent inserts of a type's first default.
+    await lockOrganization(client, { orgId });
     if (body.is_default) {
       await clearDefaultTemplate(client, { orgId, vehicleType: body.vehicle_type });
     }
@@ -66,7 +67,7 @@ export async function editTemplate(request, response) {
   const templateId = request.validated.params.id;
 
   const template = await runTransaction(request.app.locals.pool, async (client) => {
-    await lockTemplates(client, { orgId });
+    await lockOrganization(client, { orgId });
     const storedTemplate = await loadTemplate(client, { orgId, templateId });
     const changedTemplate = applyTemplateChanges(storedTemplate, request.validated.body);
     if (changedTemplate.is_default) {

@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const PING_TIMEOUT_MS = 5000;
 
 export function createPool({ databaseUrl, maxConnectionCount, logger }) {
   const pool = new pg.Pool({
@@ -46,6 +47,7 @@ export async function runTransaction(pool, runQueries) {
   }
 }
 
+/** Also fails when the connection stays open and the server is silent. */
 export async function pingDatabase(database) {
-  await database.query('SELECT 1');
+  await database.query({ text: 'SELECT 1', query_timeout: PING_TIMEOUT_MS });
 }

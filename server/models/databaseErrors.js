@@ -25,8 +25,15 @@ const NETWORK_ERROR_CODES = new Set([
 ]);
 
 // pg's own connection errors have no code.
-const CONNECTION_MESSAGE_PATTERN =
-  /^(Connection terminated|timeout expired|timeout exceeded when trying to connect)|is not queryable$/;
+const POOL_TIMEOUT_MESSAGE = 'timeout exceeded when trying to connect';
+const CONNECTION_MESSAGE_PREFIXES = [
+  'Client has encountered a connection error',
+  'Client was closed',
+  'Connection terminated',
+  'Query read timeout',
+  'timeout expired',
+  POOL_TIMEOUT_MESSAGE,
+];
 
 function hasSqlState(error, prefix) {
   return error instanceof pg.DatabaseError && error.code.startsWith(prefix);
@@ -44,12 +51,16 @@ export function isUniqueViolation(error) {
   return hasSqlState(error, '23505');
 }
 
+export function isPoolTimeout(error) {
+  return error.message === POOL_TIMEOUT_MESSAGE;
+}
+
 /** Returns whether error is a failure of the database that a later retry can overcome. */
 export function isDatabaseUnavailable(error) {
   return (
     UNAVAILABLE_SQLSTATE_PREFIXES.some((prefix) => hasSqlState(error, prefix)) ||
     NETWORK_ERROR_CODES.has(error.code) ||
     error.syscall === 'connect' ||
-    CONNECTION_MESSAGE_PATTERN.test(error.message)
+    CONNECTION_MESSAGE_PREFIXES.some((prefix) => error.message.startsWith(prefix))
   );
 }

@@ -1,7 +1,7 @@
 import { RESOLUTION_STATEMENTS } from '@rigwalk/common';
 import { runTransaction } from './database.js';
 import { createPage, decodeCursor } from './pagination.js';
-import timestampSortKeySchema from './timestampSortKeySchema.js';
+import { timestampSortKeySchema } from './sortKeySchemas.js';
 import { lockVehicle } from './vehicleModel.js';
 
 // What 49 CFR 396.13 has the next driver review. No column identifies a driver or an inspection.

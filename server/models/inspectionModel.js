@@ -1,7 +1,7 @@
 import { runTransaction } from './database.js';
 import { getSubmittedAtBounds } from './dateRange.js';
 import { createPage, decodeCursor } from './pagination.js';
-import timestampSortKeySchema from './timestampSortKeySchema.js';
+import { timestampSortKeySchema } from './sortKeySchemas.js';
 import { lockVehicle } from './vehicleModel.js';
 
 // Must equal the interval in the predicate of inspections_late_upload_index.
@@ -28,6 +28,7 @@ const SELECT_INSPECTION_PAGE = `
       AND ($5::timestamptz IS NULL OR (submitted_at >= $5 AND received_at >= $5))
       AND ($6::timestamptz IS NULL OR submitted_at < $6)
       AND ($7::timestamptz IS NULL OR (received_at, id) < ($7, $8))
+      AND ($10::uuid[] IS NULL OR id = ANY ($10))
   )
   SELECT ${INSPECTION_LIST_COLUMNS}
   FROM (
@@ -49,7 +50,7 @@ const SELECT_INSPECTION_PAGE = `
 
 export async function findInspectionPage(
   database,
-  { orgId, timeZone, status, vehicle, driver, from, to, limit, cursor },
+  { orgId, timeZone, ids, status, vehicle, driver, from, to, limit, cursor },
 ) {
   const [cursorTime, cursorId] = decodeCursor(cursor, timestampSortKeySchema);
   const { startTime, endTime } = getSubmittedAtBounds({ from, to, timeZone });
@@ -63,6 +64,7 @@ export async function findInspectionPage(
     cursorTime,
     cursorId,
     limit + 1,
+    ids,
   ]);
   return createPage(rows, limit, (inspection) => [inspection.received_at, inspection.id]);
 }

@@ -1,8 +1,5 @@
-import { createRequiredTextSchema, idSchema, MAX_NAME_LENGTH } from '@rigwalk/common';
-import * as z from 'zod';
 import { createPage, decodeCursor } from './pagination.js';
-
-const sortKeySchema = z.tuple([createRequiredTextSchema(MAX_NAME_LENGTH), idSchema]);
+import { nameSortKeySchema } from './sortKeySchemas.js';
 
 const MEMBER_COLUMNS = 'members.id, org_id, user_id, display_name, email, role, active, created_at';
 const SELECT_MEMBERS = `SELECT ${MEMBER_COLUMNS} FROM users JOIN members ON members.user_id = users.id`;
@@ -41,7 +38,7 @@ export async function lockMember(database, { memberId }) {
 }
 
 export async function findMemberPage(database, { orgId, search, role, active, limit, cursor }) {
-  const [cursorName, cursorId] = decodeCursor(cursor, sortKeySchema);
+  const [cursorName, cursorId] = decodeCursor(cursor, nameSortKeySchema);
   const { rows } = await database.query(
     `${SELECT_MEMBERS}
      WHERE org_id = $1

@@ -1,6 +1,6 @@
 import { DELETED_MEMBER_NAME } from '@rigwalk/common';
 import { createPage, decodeCursor } from './pagination.js';
-import timestampSortKeySchema from './timestampSortKeySchema.js';
+import { timestampSortKeySchema } from './sortKeySchemas.js';
 
 /** Sets the vehicle's mileage and logs the change. Does nothing for an unknown vehicleId. */
 export async function insertMileageCorrection(

@@ -14,7 +14,10 @@ export async function findPhoto(database, { key, isThumbnail = false }) {
   return rows[0];
 }
 
-/** Stores the first upload for an item result and returns `{ key, isCreated }`. */
+/**
+ * Stores the first upload for an item result and returns `{ key, isCreated }`, or undefined when
+ * the inspection no longer exists.
+ */
 export function storePhotoBytes(pool, { inspectionId, itemResultId, imageBytes, thumbnailBytes }) {
   return runTransaction(pool, async (client) => {
     // Serializes the uploads of one inspection, so that each sees the keys of the earlier ones.
@@ -36,7 +39,7 @@ export function storePhotoBytes(pool, { inspectionId, itemResultId, imageBytes, 
        RETURNING (SELECT key FROM photos WHERE inspection_id = $1 AND item_result_id = $2)`,
       [inspectionId, itemResultId],
     );
-    return { key: rows[0].key, isCreated: rowCount === 1 };
+    return rows[0] && { key: rows[0].key, isCreated: rowCount === 1 };
   });
 }
 

@@ -134,7 +134,7 @@ export async function insertSubmission(database, { driver, submission, itemResul
     ...fields
   } = submission;
   const { rows } = await database.query({
-    name: 'insert_submission',
+    name: 'insert-submission',
     text: INSERT_SUBMISSION,
     values: [
       JSON.stringify({

@@ -1,12 +1,9 @@
-import { createRequiredTextSchema, idSchema, MAX_NAME_LENGTH } from '@rigwalk/common';
 import { LRUCache } from 'lru-cache';
-import * as z from 'zod';
 import { createPage, decodeCursor } from './pagination.js';
+import { nameSortKeySchema } from './sortKeySchemas.js';
 import { selectJsonArray } from './sqlFragments.js';
 
 const MAX_CACHED_ITEM_COUNT = 50_000;
-
-const sortKeySchema = z.tuple([createRequiredTextSchema(MAX_NAME_LENGTH), idSchema]);
 
 // The items of a template version never change, so an entry cannot become stale.
 const versionItemCache = new LRUCache({
@@ -32,7 +29,7 @@ export async function findTemplate(database, { orgId, templateId }) {
 }
 
 export async function findTemplatePage(database, { orgId, archived, limit, cursor }) {
-  const [cursorName, cursorId] = decodeCursor(cursor, sortKeySchema);
+  const [cursorName, cursorId] = decodeCursor(cursor, nameSortKeySchema);
   const { rows } = await database.query(
     `${SELECT_TEMPLATES}
      WHERE org_id = $1 AND archived = $2 AND ($3::text IS NULL OR (name, id) > ($3, $4))
@@ -97,14 +94,6 @@ export async function insertTemplateVersion(database, template) {
     [template.id, template.name, template.vehicle_type, template.is_default, template.archived],
   );
   await insertTemplateItems(database, rows[0], template.items);
-}
-
-/**
- * Serializes the template writes of an organization until the transaction ends. A lock on
- * template rows would not cover two concurrent inserts of the first default of a vehicle type.
- */
-export async function lockTemplates(database, { orgId }) {
-  await database.query('SELECT FROM organizations WHERE id = $1 FOR NO KEY UPDATE', [orgId]);
 }
 
 export async function clearDefaultTemplate(database, { orgId, vehicleType }) {

@@ -1,5 +1,6 @@
 import { formatInteger, MAX_PDF_INSPECTION_COUNT } from '@rigwalk/common';
 import ApiError from '../ApiError.js';
+import { isPoolTimeout } from '../models/databaseErrors.js';
 import { countInspections, createCsvStream, findInspectionIds } from '../models/exportModel.js';
 import { findInspectionRecords } from '../models/inspectionRecordModel.js';
 import generateReportPdf from './reportPdf/generateReportPdf.js';
@@ -8,7 +9,6 @@ import generateReportPdf from './reportPdf/generateReportPdf.js';
 const UTF8_BYTE_ORDER_MARK = '\uFEFF';
 const RECORD_BATCH_SIZE = 20;
 const BUSY_RETRY_AFTER_SECONDS = 10;
-const POOL_TIMEOUT_MESSAGE = 'timeout exceeded when trying to connect';
 
 /** Returns the number of inspections that match filter, and throws 404 when there are none. */
 export async function requireInspections(database, filter) {
@@ -41,7 +41,7 @@ async function acquireExportClient(exportPool) {
   try {
     return await exportPool.connect();
   } catch (error) {
-    if (error.message === POOL_TIMEOUT_MESSAGE) {
+    if (isPoolTimeout(error)) {
       throw new ApiError(429, 'rate_limited', 'All export connections are in use', {
         retryAfterSeconds: BUSY_RETRY_AFTER_SECONDS,
       });

@@ -1,7 +1,7 @@
 import { MAX_PHOTO_PIXEL_COUNT } from '@rigwalk/common';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
-import ApiError from '../ApiError.js';
+import ApiError, { createNotFoundError } from '../ApiError.js';
 import { storePhotoBytes } from '../models/photoModel.js';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
@@ -57,6 +57,15 @@ async function createThumbnail(imageBytes) {
 export default function storePhoto(pool, { inspectionId, itemResultId, imageBytes }) {
   return limitConcurrency(async () => {
     const thumbnailBytes = await createThumbnail(imageBytes);
-    return storePhotoBytes(pool, { inspectionId, itemResultId, imageBytes, thumbnailBytes });
+    const photo = await storePhotoBytes(pool, {
+      inspectionId,
+      itemResultId,
+      imageBytes,
+      thumbnailBytes,
+    });
+    if (!photo) {
+      throw createNotFoundError('inspection', inspectionId);
+    }
+    return photo;
   });
 }

@@ -61,3 +61,8 @@ export async function createSecondSession({ api, credentials }) {
 export function patchMember(adminClient, memberClient, fields) {
   return adminClient.patch(`/members/${memberClient.session.member.id}`).send(fields);
 }
+
+/** Sends DELETE /me with the confirmation text. */
+export function requestAccountDeletion(client, fields) {
+  return client.delete('/me').send({ confirmation_text: 'DELETE', ...fields });
+}

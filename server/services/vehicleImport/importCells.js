@@ -11,8 +11,9 @@ import {
 import { findVehicleType } from './importAliases.js';
 
 const MAX_QUOTED_LENGTH = 40;
-// Placeholders that people type for "no value", and spreadsheet errors such as #REF!.
-const MISSING_VALUE_PATTERN = /^([-–—?]+|n\/a|null|none|#n\/a|#(ref|value|div\/0)!|#name\?)$/i;
+// Placeholders that people type for "no value".
+const MISSING_VALUE_PATTERN = /^([-–—?]+|n\/a|null|none)$/i;
+const SPREADSHEET_ERROR_PATTERN = /^#(#+|n\/a|name\?|(ref|value|num|null|div\/0)!)$/i;
 // A spreadsheet saves a long number as "1.2E+5", which loses its last digits.
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
 // "120.450" is 120450 with a European separator, or 120 and a fraction.
@@ -85,6 +86,9 @@ const FIELD_PARSERS = {
 export function parseCell(field, text) {
   if (text.includes('\n')) {
     return { problem: 'is on more than one line (remove the line break or quotation mark)' };
+  }
+  if (SPREADSHEET_ERROR_PATTERN.test(text)) {
+    return { problem: 'is a spreadsheet error' };
   }
   if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {
     return { problem: 'was shortened by a spreadsheet (format the column as Text and retype it)' };

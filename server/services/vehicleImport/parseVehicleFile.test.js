@@ -32,7 +32,7 @@ describe('columns', () => {
     ['Replacement Year', null],
     ['constructor', null],
   ])('maps the header %s to %s', async (header, field) => {
-    const { columns } = await parseLines(`${header},Fleet Number`);
+    const { columns } = await parseLines(`${header},Fleet Number`, '1,1');
 
     expect(columns[0]).toEqual({ header, field });
   });
@@ -79,6 +79,7 @@ describe('cells', () => {
     ['Mileage', '120450 km', { current_mileage: 0 }],
     ['Mileage', '-5', { current_mileage: 0 }],
     ['Mileage', '2000001', { current_mileage: 0 }],
+    ['Make', '#N/A', { make: 'Unknown' }],
     ['Make', 'Ford\n102,Ram', { make: 'Unknown' }],
     ['Type', 'Truck', { vehicle_type: 'other' }],
   ])('replaces %s %j with %j and warns', async (header, cell, expectedFields) => {
@@ -101,7 +102,7 @@ describe('cells', () => {
 
   test.each([
     ['', /missing/],
-    ['#REF!', /missing/],
+    ['#REF!', /spreadsheet error/],
     ['1.2E+5', /shortened by a spreadsheet/],
     ['A'.repeat(21), /20 characters or fewer/],
     ['10\0', /unsupported character/],
@@ -175,7 +176,7 @@ describe('rows', () => {
     const row = fc.array(cell, { minLength: 1, maxLength: header.length + 1 });
 
     const property = fc.asyncProperty(fc.array(row), async (rows) => {
-      const { vehicles } = await parseLines(Papa.unparse([header, ...rows]));
+      const { vehicles } = await parseLines(Papa.unparse([header, ['101'], ...rows]));
 
       expect(vehicleCreationSchema.array().safeParse(vehicles).error).toBeUndefined();
     });

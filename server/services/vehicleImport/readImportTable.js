@@ -93,5 +93,8 @@ export default function readImportTable(fileBytes) {
       `This file has more than ${formatInteger(MAX_IMPORT_ROW_COUNT)} rows. Split it into smaller files.`,
     );
   }
+  if (rows.length === 0) {
+    throw createFileError('This file has no vehicles. Add a row for each one below the headings.');
+  }
   return { header: { rowNumber: header.rowIndex + 1, cells: header.cells }, rows };
 }
