@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import FieldError from '../../components/FieldError';
+import IconButton from '../../components/IconButton';
+import { COLOR_TOKENS, SPACING_TOKENS } from '../../constants/theme';
+import { SHEET_TYPE } from './sheetTypes';
+
+export default function SectionHeader({ editor, sectionIndex }) {
+  const section = editor.sections[sectionIndex];
+  const sectionError = editor.error?.[sectionIndex];
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <AppText variant="sectionTitle" role="heading" style={styles.title}>
+          {section.name}
+        </AppText>
+        <View style={styles.buttons}>
+          {editor.sections.length > 1 && (
+            <IconButton
+              icon="swap-vert"
+              accessibilityLabel={`Move section ${section.name}`}
+              onPress={() => editor.openSheet({ type: SHEET_TYPE.REORDER_SECTIONS })}
+            />
+          )}
+          <IconButton
+            icon="edit"
+            accessibilityLabel={`Rename section ${section.name}`}
+            onPress={() => editor.openSheet({ type: SHEET_TYPE.RENAME_SECTION, section })}
+          />
+          <IconButton
+            icon="delete-outline"
+            accessibilityLabel={`Remove section ${section.name}`}
+            onPress={() => editor.requestSectionRemoval(section)}
+          />
+        </View>
+      </View>
+      <FieldError message={sectionError?.name?.message} />
+      <FieldError message={sectionError?.items?.message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING_TOKENS.sm, paddingBottom: SPACING_TOKENS.md },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    borderBottomWidth: 2,
+    borderBottomColor: COLOR_TOKENS.brand,
+  },
+  title: { paddingVertical: SPACING_TOKENS.xs },
+  buttons: { flexDirection: 'row', marginLeft: 'auto' },
+});
