@@ -2,11 +2,22 @@
 
 import { ACKNOWLEDGMENT_STATEMENT, DRIVER_STATEMENT, formatVehicleName } from '@rigwalk/common';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { listStoredFiles, readStoredFile } from './fakes/fileSystem';
 import { createJpeg } from './fakes/imageManipulator';
 import { queueCameraPhoto } from './fakes/imagePicker';
 import { pressButton, typeText } from './input';
+import waitForValue from './waitForValue';
 
 const START_BUTTON_LABELS = { pre_trip: 'Start pre-trip', post_trip: 'Start post-trip' };
+
+/** Waits until the phone has stored the vehicles and templates for offline use. */
+export function waitForOfflineCache() {
+  return waitForValue('a cache file with updated_at', () =>
+    listStoredFiles().some(
+      (fileName) => fileName.endsWith('.json') && JSON.parse(readStoredFile(fileName)).updated_at,
+    ),
+  );
+}
 
 /** Goes from Home to the form of vehicle. */
 export async function startInspection(vehicle, type = 'pre_trip') {
