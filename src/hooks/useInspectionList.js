@@ -1,12 +1,14 @@
 import { listInspections } from '../api/inspectionApi';
-import { QUERY_KEY } from '../constants/queryKeys';
+import { INSPECTION_LIST_QUERY_KEY } from '../sync/createFeedUpdater';
 import usePagedQuery from './usePagedQuery';
 
 /** params are the query parameters of GET /inspections. */
 export default function useInspectionList(params) {
   return usePagedQuery({
-    queryKey: [QUERY_KEY.INSPECTIONS, 'list'],
+    queryKey: INSPECTION_LIST_QUERY_KEY,
     listPage: listInspections,
     params,
+    // It compares by index, so one prepended row would copy and render every other row.
+    structuralSharing: false,
   });
 }

@@ -1,1 +1,4 @@
-export default [];
+import { SCREEN_ACCESS } from '../../navigation/screenAccess';
+import ExportScreen from './ExportScreen';
+
+export default [{ name: 'Export', component: ExportScreen, access: SCREEN_ACCESS.ADMIN }];

@@ -4,7 +4,9 @@ import SectionTitle from '../../components/SectionTitle';
 import { useSession } from '../../context/SessionContext';
 import useDashboard from '../../hooks/useDashboard';
 import useInspectionList from '../../hooks/useInspectionList';
+import useLiveFeed from '../../hooks/useLiveFeed';
 import DashboardTiles from './DashboardTiles';
+import FeedStatusIndicator from './FeedStatusIndicator';
 import InspectionFeedList from './InspectionFeedList';
 import InspectionFilterChips from './InspectionFilterChips';
 import { createListParams, EMPTY_FILTERS, hasActiveFilter } from './inspectionFilters';
@@ -15,6 +17,8 @@ import useDeliveredInspections from './useDeliveredInspections';
 
 export default function AdminHomeScreen() {
   const { organization } = useSession();
+  // Home stays mounted below every other screen, so its feed updates them too.
+  const feedStatus = useLiveFeed();
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const dashboard = useDashboard();
   const query = useInspectionList(createListParams(filters));
@@ -26,7 +30,9 @@ export default function AdminHomeScreen() {
       <DashboardTiles dashboard={dashboard} />
       <LocalRecordSections />
       {isNewOrganization && dashboard.data && <SetupSteps counts={dashboard.data} />}
-      <SectionTitle title="Inspections" />
+      <SectionTitle title="Inspections">
+        <FeedStatusIndicator status={feedStatus} />
+      </SectionTitle>
       {!isNewOrganization && <InspectionFilterChips filters={filters} onChange={setFilters} />}
     </>
   );

@@ -1,0 +1,3 @@
+export function getExportCount(httpClient, params) {
+  return httpClient.get('/export/count', { params });
+}

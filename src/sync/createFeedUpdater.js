@@ -1,0 +1,97 @@
+import { MAX_INSPECTION_ID_FILTER_COUNT } from '@rigwalk/common';
+import { listInspections } from '../api/inspectionApi';
+import { FEED_REFETCH_THROTTLE_MS, FEED_ROW_THROTTLE_MS } from '../config/feedTimeouts';
+import { QUERY_KEY } from '../constants/queryKeys';
+import createThrottledTask from './createThrottledTask';
+import mergeInspectionRows from './mergeInspectionRows';
+
+export const INSPECTION_LIST_QUERY_KEY = [QUERY_KEY.INSPECTIONS, 'list'];
+export const EXPORT_COUNT_QUERY_KEY = [QUERY_KEY.INSPECTIONS, 'exportCount'];
+
+const DEPENDENT_QUERY_KEYS = [
+  [QUERY_KEY.DASHBOARD],
+  [QUERY_KEY.DEFECTS],
+  [QUERY_KEY.VEHICLES],
+  [QUERY_KEY.INSPECTIONS, 'detail'],
+  EXPORT_COUNT_QUERY_KEY,
+];
+
+/** A running fetch can have read the server's data before the event, and would overwrite newer data. */
+function waitUntilFetched(queryClient, queryKey) {
+  return new Promise((resolve) => {
+    const unsubscribe = queryClient.getQueryCache().subscribe(resolveIfFetched);
+
+    function resolveIfFetched() {
+      if (queryClient.isFetching({ queryKey }) === 0) {
+        unsubscribe();
+        resolve();
+      }
+    }
+    resolveIfFetched();
+  });
+}
+
+/**
+ * Applies feed events to the queries on screen. An inspection list loads only the changed rows, so
+ * the number of requests does not depend on how many of its pages are loaded.
+ */
+export default function createFeedUpdater({ httpClient, queryClient }) {
+  const pendingIds = new Set();
+
+  function createRefetchTask(queryKey) {
+    return createThrottledTask(async () => {
+      await waitUntilFetched(queryClient, queryKey);
+      await queryClient.invalidateQueries({ queryKey });
+    }, FEED_REFETCH_THROTTLE_MS);
+  }
+
+  const rowUpdateTask = createThrottledTask(updatePendingRows, FEED_ROW_THROTTLE_MS);
+  const listRefetchTask = createRefetchTask(INSPECTION_LIST_QUERY_KEY);
+  const dependentRefetchTasks = DEPENDENT_QUERY_KEYS.map(createRefetchTask);
+
+  async function updateList(queryKey, changedIds) {
+    const page = await listInspections(httpClient, {
+      ...queryKey.at(-1),
+      ids: changedIds.join(','),
+      limit: changedIds.length,
+    }).catch(() => null);
+    await waitUntilFetched(queryClient, queryKey);
+
+    if (page && queryClient.getQueryState(queryKey)?.status === 'success') {
+      queryClient.setQueryData(queryKey, (pagedData) =>
+        mergeInspectionRows(pagedData, { changedIds, matchingRows: page.items }),
+      );
+    } else {
+      // After a failed request, the list can lack more than changedIds.
+      listRefetchTask.run();
+    }
+  }
+
+  async function updatePendingRows() {
+    const changedIds = [...pendingIds].slice(0, MAX_INSPECTION_ID_FILTER_COUNT);
+    changedIds.forEach((id) => pendingIds.delete(id));
+
+    const lists = queryClient
+      .getQueryCache()
+      .findAll({ queryKey: INSPECTION_LIST_QUERY_KEY, type: 'active' });
+    await Promise.all(lists.map((list) => updateList(list.queryKey, changedIds)));
+    if (pendingIds.size > 0) {
+      rowUpdateTask.run();
+    }
+  }
+
+  function applyEvent({ id }) {
+    pendingIds.add(id);
+    [rowUpdateTask, ...dependentRefetchTasks].forEach((task) => task.run());
+  }
+
+  function refetchAll() {
+    [listRefetchTask, ...dependentRefetchTasks].forEach((task) => task.run());
+  }
+
+  function stopUpdates() {
+    [rowUpdateTask, listRefetchTask, ...dependentRefetchTasks].forEach((task) => task.stop());
+  }
+
+  return { applyEvent, refetchAll, stopUpdates };
+}
