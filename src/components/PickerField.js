@@ -25,7 +25,7 @@ function OptionPicker({ label, options, value, placeholder, onChange, ...pickerP
   );
 }
 
-function WheelField({ errorMessage, ...pickerProps }) {
+function WheelField({ labelDetail, errorMessage, ...pickerProps }) {
   const { label, options, value, placeholder } = pickerProps;
   const [isOpen, setIsOpen] = useState(false);
   const contentStyle = useScrollContentStyle();
@@ -35,6 +35,7 @@ function WheelField({ errorMessage, ...pickerProps }) {
     <>
       <SelectField
         label={label}
+        labelDetail={labelDetail}
         valueText={options.find((option) => option.value === value)?.label}
         placeholder={placeholder}
         errorMessage={errorMessage}
@@ -52,9 +53,9 @@ function WheelField({ errorMessage, ...pickerProps }) {
   );
 }
 
-function DropdownField({ errorMessage, ...pickerProps }) {
+function DropdownField({ labelDetail, errorMessage, ...pickerProps }) {
   return (
-    <Field label={pickerProps.label} errorMessage={errorMessage}>
+    <Field label={pickerProps.label} labelDetail={labelDetail} errorMessage={errorMessage}>
       <View style={[inputStyles.box, errorMessage && inputStyles.invalid]}>
         <OptionPicker
           mode="dropdown"
@@ -69,7 +70,7 @@ function DropdownField({ errorMessage, ...pickerProps }) {
 }
 
 /**
- * Takes label, options, value, placeholder, errorMessage and onChange. options is
+ * Takes label, labelDetail, options, value, placeholder, errorMessage and onChange. options is
  * [{ value, label }] with string values. placeholder adds a first option whose value is "".
  */
 export default function PickerField(fieldProps) {

@@ -1,0 +1,7 @@
+import ExistingVehicleForm from './ExistingVehicleForm';
+import NewVehicleForm from './NewVehicleForm';
+
+export default function VehicleEditScreen({ route }) {
+  const vehicleId = route.params?.vehicleId;
+  return vehicleId ? <ExistingVehicleForm vehicleId={vehicleId} /> : <NewVehicleForm />;
+}

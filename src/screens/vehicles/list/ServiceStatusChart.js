@@ -1,0 +1,79 @@
+import { formatInteger } from '@rigwalk/common';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PieChart } from 'react-native-gifted-charts';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import { SERVICE_STATUS_STYLES } from '../../../constants/statusStyles';
+import { COLOR_TOKENS, SPACING_TOKENS } from '../../../constants/theme';
+import { formatCount } from '../../../utils/textFormats';
+import LegendButton from './LegendButton';
+
+const MAX_RADIUS = 75;
+const RADIUS_TO_WINDOW_WIDTH_RATIO = 0.17;
+const INNER_RADIUS_RATIO = 2 / 3;
+
+function Donut({ segments, totalCount }) {
+  const { width } = useWindowDimensions();
+  const radius = Math.min(MAX_RADIUS, Math.round(width * RADIUS_TO_WINDOW_WIDTH_RATIO));
+
+  function renderTotal() {
+    return (
+      <>
+        <AppText variant="heading" allowFontScaling={false} isCentered>
+          {formatInteger(totalCount)}
+        </AppText>
+        <AppText variant="detail" allowFontScaling={false} isCentered>
+          Total
+        </AppText>
+      </>
+    );
+  }
+
+  return (
+    <View accessible role="img" aria-label={formatCount(totalCount, 'active vehicle')}>
+      <PieChart
+        donut
+        data={segments.map(({ count, color, onPress }) => ({ value: count, color, onPress }))}
+        radius={radius}
+        innerRadius={radius * INNER_RADIUS_RATIO}
+        innerCircleColor={COLOR_TOKENS.card}
+        centerLabelComponent={renderTotal}
+      />
+    </View>
+  );
+}
+
+/** onSelect receives the pressed service status, or undefined when that is selectedStatus. */
+export default function ServiceStatusChart({ countsByStatus, selectedStatus, onSelect }) {
+  const segments = Object.entries(SERVICE_STATUS_STYLES).map(([status, statusStyle]) => ({
+    ...statusStyle,
+    count: countsByStatus[status],
+    isSelected: status === selectedStatus,
+    onPress: () => onSelect(status === selectedStatus ? undefined : status),
+  }));
+  const totalCount = segments.reduce((sum, segment) => sum + segment.count, 0);
+
+  if (totalCount === 0) {
+    return null;
+  }
+  return (
+    <Card style={styles.card}>
+      <Donut segments={segments.filter((segment) => segment.count > 0)} totalCount={totalCount} />
+      <View style={styles.legend}>
+        {segments.map((segment) => (
+          <LegendButton key={segment.label} {...segment} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING_TOKENS.sm,
+    paddingLeft: SPACING_TOKENS.md,
+  },
+  legend: { flex: 1 },
+});
