@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Zoom from 'react-native-zoom-reanimated';
+import Photo from '../../components/Photo';
+import Screen from '../../components/Screen';
+import { COLOR_TOKENS } from '../../constants/theme';
+
+const PLACEHOLDER_ASPECT_RATIO = 4 / 3;
+
+export default function PhotoViewerScreen({ route }) {
+  const { fileName, photoKey, itemLabel } = route.params;
+  const [viewport, setViewport] = useState({ width: 0, height: 0 });
+  const [aspectRatio, setAspectRatio] = useState(PLACEHOLDER_ASPECT_RATIO);
+  // Zoom limits panning to the bounds of its child, so the child has the photo's own shape.
+  const width = Math.min(viewport.width, viewport.height * aspectRatio);
+
+  return (
+    <Screen title={itemLabel}>
+      <View onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)} style={styles.viewport}>
+        <Zoom style={styles.zoom}>
+          <Photo
+            fileName={fileName}
+            photoKey={photoKey}
+            accessibilityLabel={`Photo of ${itemLabel}`}
+            allowDownscaling={false}
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+            style={[styles.photo, { width, aspectRatio }]}
+          />
+        </Zoom>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, backgroundColor: COLOR_TOKENS.backdrop },
+  zoom: { alignItems: 'stretch' },
+  photo: { borderRadius: 0 },
+});
