@@ -2,22 +2,26 @@ import { setImmediate } from 'node:timers/promises';
 import {
   DEFECT_STATUS,
   ITEM_RESULT,
+  PHOTO_STATUS,
   RESOLUTION_TYPE_LABELS,
   SERVICE_STATUS_LABELS,
 } from '@rigwalk/common';
-import drawPhoto from './drawPhoto.js';
+import drawPhoto, { MAX_PHOTO_BLOCK_HEIGHT } from './drawPhoto.js';
 import {
   drawParagraph,
   drawRow,
   drawRule,
   drawSectionHeading,
+  measureParagraph,
   reserveHeight,
 } from './pdfLayout.js';
 import { CONTENT_LEFT, GAPS, PDF_COLORS, TEXT_STYLES } from './pdfTheme.js';
 import { createSignatureLines, getDriverSignature } from './signatureLines.js';
 
 // The defect's title and the first lines of its note.
-const MIN_DEFECT_HEIGHT = 80;
+const MIN_DEFECT_HEIGHT = 60;
+// The defect's title, the heading of its resolution and its row of signatures.
+const FIXED_DEFECT_HEIGHT = 125;
 
 function createStatusLine(text, color) {
   return { text, style: { ...TEXT_STYLES.strong, color } };
@@ -94,6 +98,12 @@ function drawDefectSignatures(pdf, { inspection, defect, formatTime }) {
   );
 }
 
+function estimateDefectHeight(pdf, { note, resolution_note, photo_status }) {
+  const notesHeight = measureParagraph(pdf, `${note}\n${resolution_note ?? ''}`, TEXT_STYLES.body);
+  const photoHeight = photo_status === PHOTO_STATUS.STORED ? MAX_PHOTO_BLOCK_HEIGHT : 0;
+  return FIXED_DEFECT_HEIGHT + notesHeight + photoHeight;
+}
+
 /** Draws each defect that inspection reports, with its resolution and three signatures. */
 export async function drawReportedDefects(pdf, inspection, { formatTime, readPhotoBytes }) {
   const defects = inspection.item_results.filter(({ result }) => result === ITEM_RESULT.DEFECT);
@@ -103,6 +113,8 @@ export async function drawReportedDefects(pdf, inspection, { formatTime, readPho
       drawSectionHeading(pdf, `Defects (${defects.length})`);
     } else {
       drawSeparator(pdf);
+      // Keeps the signatures on the page of the defect that they certify.
+      reserveHeight(pdf, estimateDefectHeight(pdf, defect));
     }
     drawDescription(pdf, {
       title: `${index + 1}. ${defect.item_label} (${defect.section})`,

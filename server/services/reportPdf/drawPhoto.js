@@ -6,6 +6,7 @@ import { GAPS, TEXT_STYLES } from './pdfTheme.js';
 const MAX_PHOTO_WIDTH = 240;
 const MAX_PHOTO_HEIGHT = 160;
 const CAPTION_HEIGHT = 24;
+export const MAX_PHOTO_BLOCK_HEIGHT = GAPS.row + MAX_PHOTO_HEIGHT + CAPTION_HEIGHT;
 // 216 pixels per inch.
 const PIXELS_PER_POINT = 3;
 const JPEG_QUALITY = 70;

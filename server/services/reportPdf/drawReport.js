@@ -1,13 +1,10 @@
 import drawChecklist from './drawChecklist.js';
 import { drawAcknowledgedDefects, drawReportedDefects } from './drawDefects.js';
+import drawPageMargins from './drawPageMargins.js';
 import drawSummary, { formatReportTitle } from './drawSummary.js';
-import { drawParagraph, drawRow, drawRule, drawSectionHeading } from './pdfLayout.js';
-import { GAPS, TEXT_STYLES } from './pdfTheme.js';
+import { createCaptionLines, drawParagraph, drawRow, drawSectionHeading } from './pdfLayout.js';
+import { HEADER_TOP, TEXT_STYLES } from './pdfTheme.js';
 import { createSignatureLines, getDriverSignature } from './signatureLines.js';
-
-function createCaptionLines(texts) {
-  return texts.filter(Boolean).map((text) => ({ text, style: TEXT_STYLES.caption }));
-}
 
 function drawCertification(pdf, inspection, { formatTime }) {
   const { received_at, reviewed_at, reviewer_name } = inspection;
@@ -30,27 +27,6 @@ function drawCertification(pdf, inspection, { formatTime }) {
   ]);
 }
 
-/** Draws a footer on each buffered page. The buffer holds the pages of one report. */
-function drawFooters(pdf, { inspectionId, description, reportNumber, reportCount }) {
-  const { start, count } = pdf.bufferedPageRange();
-  const reportPrefix = reportCount > 1 ? `Report ${reportNumber} of ${reportCount} · ` : '';
-  for (let pageIndex = 0; pageIndex < count; pageIndex += 1) {
-    pdf.switchToPage(start + pageIndex);
-    pdf.y = pdf.page.maxY() + GAPS.block;
-    drawRule(pdf);
-    pdf.y += GAPS.row;
-    const pageText = `${reportPrefix}Page ${pageIndex + 1} of ${count}`;
-    const columns = [
-      {
-        widthFraction: 0.65,
-        lines: createCaptionLines([description, `Report ID ${inspectionId}`]),
-      },
-      { widthFraction: 0.35, align: 'right', lines: createCaptionLines([pageText, 'Rigwalk']) },
-    ];
-    drawRow(pdf, columns, { isInMargin: true });
-  }
-}
-
 /**
  * Draws one inspection record from a new page and writes its pages to the document's stream.
  * context is `{ organization, formatTime, readPhotoBytes, reportNumber, reportCount }`.
@@ -59,6 +35,7 @@ export default async function drawReport(pdf, inspection, context) {
   const description = `${formatReportTitle(inspection)} · ${context.formatTime(inspection.submitted_at)}`;
   pdf.addPage();
   pdf.outline.addItem(description);
+  pdf.y = HEADER_TOP;
 
   drawSummary(pdf, inspection, context);
   await drawReportedDefects(pdf, inspection, context);
@@ -70,6 +47,6 @@ export default async function drawReport(pdf, inspection, context) {
   }
   drawCertification(pdf, inspection, context);
 
-  drawFooters(pdf, { ...context, inspectionId: inspection.id, description });
+  drawPageMargins(pdf, { ...context, inspectionId: inspection.id, description });
   pdf.flushPages();
 }

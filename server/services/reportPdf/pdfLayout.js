@@ -12,7 +12,7 @@ import {
 const COLUMN_GAP = 12;
 const HEADING_RULE_THICKNESS = 1.25;
 // The heading and the start of its content, so that no page ends with a heading.
-const MIN_SECTION_HEIGHT = 110;
+const MIN_SECTION_HEIGHT = 100;
 
 function applyStyle(pdf, { font, size, color }) {
   return pdf.font(font).fontSize(size).fillColor(color);
@@ -39,6 +39,10 @@ export function drawParagraph(pdf, text, style, x = CONTENT_LEFT) {
     width: CONTENT_RIGHT - x,
     lineGap: GAPS.line,
   });
+}
+
+export function measureParagraph(pdf, text, style) {
+  return applyStyle(pdf, style).heightOfString(text, { width: CONTENT_WIDTH, lineGap: GAPS.line });
 }
 
 export function drawSectionHeading(pdf, title) {
@@ -72,19 +76,13 @@ function measureLines(pdf, columns) {
   return measuredLines;
 }
 
-/**
- * Draws columns side by side on one page. A column is `{ widthFraction, align?, lines }` and a
- * line is `{ text, style, isUnderlined? }`. isInMargin allows the row below the content area.
- */
-export function drawRow(pdf, columns, { isInMargin = false } = {}) {
-  const lines = measureLines(pdf, columns);
-  const rowHeight = Math.max(...lines.map((line) => line.bottom));
-  if (!isInMargin) {
-    reserveHeight(pdf, rowHeight);
-  }
+function getRowHeight(measuredLines) {
+  return Math.max(...measuredLines.map((line) => line.bottom));
+}
 
+function drawLines(pdf, measuredLines) {
   const rowTop = pdf.y;
-  for (const { text, style, x, width, align, top, bottom, isUnderlined } of lines) {
+  for (const { text, style, x, width, align, top, bottom, isUnderlined } of measuredLines) {
     // An explicit height turns off PDFKit's automatic page break.
     applyStyle(pdf, style).text(text, x, rowTop + top, { width, align, height: pdf.page.height });
     if (isUnderlined) {
@@ -92,5 +90,24 @@ export function drawRow(pdf, columns, { isInMargin = false } = {}) {
       drawRule(pdf, { color: PDF_COLORS.signatureLine, x, width });
     }
   }
-  pdf.y = rowTop + rowHeight;
+  pdf.y = rowTop + getRowHeight(measuredLines);
+}
+
+/**
+ * Draws columns side by side on one page. A column is `{ widthFraction, align?, lines }` and a
+ * line is `{ text, style, isUnderlined? }`.
+ */
+export function drawRow(pdf, columns) {
+  const measuredLines = measureLines(pdf, columns);
+  reserveHeight(pdf, getRowHeight(measuredLines));
+  drawLines(pdf, measuredLines);
+}
+
+/** Like drawRow, for a position outside the content area: it never adds a page. */
+export function drawMarginRow(pdf, columns) {
+  drawLines(pdf, measureLines(pdf, columns));
+}
+
+export function createCaptionLines(texts) {
+  return texts.filter(Boolean).map((text) => ({ text, style: TEXT_STYLES.caption }));
 }

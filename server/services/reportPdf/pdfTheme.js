@@ -12,8 +12,10 @@ export const FONT_PATHS = {
 
 export const PAGE_OPTIONS = {
   size: 'LETTER',
-  margins: { top: 44, right: 45, bottom: 66, left: 45 },
+  margins: { top: 66, right: 45, bottom: 56, left: 45 },
 };
+// The letterhead and the header of a later page begin here, in the top margin.
+export const HEADER_TOP = 38;
 export const CONTENT_LEFT = PAGE_OPTIONS.margins.left;
 export const CONTENT_WIDTH = 522;
 export const CONTENT_RIGHT = CONTENT_LEFT + CONTENT_WIDTH;
