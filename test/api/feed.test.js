@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import net from 'node:net';
 import jwt from 'jsonwebtoken';
 import { PING_INTERVAL_MS } from '../../server/services/feed.js';
 import {
@@ -61,6 +62,19 @@ describe('handshake', () => {
 
     expect(response.status).toBe(404);
     expect(response.body.error.code).toBe('not_found');
+  });
+
+  test('closes the connection when it is pipelined behind another request', async () => {
+    const { hostname, port } = new URL(api.url);
+    const socket = net.connect(port, hostname).resume();
+
+    socket.write(
+      'GET /health HTTP/1.1\r\nHost: api\r\n\r\n' +
+        'GET /feed HTTP/1.1\r\nHost: api\r\nConnection: Upgrade\r\nUpgrade: websocket\r\n\r\n',
+    );
+    await once(socket, 'close');
+
+    expect(socket.bytesRead).toBe(0);
   });
 
   test('returns 426 for a request without Upgrade', async () => {

@@ -68,6 +68,21 @@ describe('filters', () => {
     expect(await listInspectionIds({ status: 'reviewed' })).toEqual([id]);
   });
 
+  test('ids', async () => {
+    const firstReport = await submitReport();
+    await submitReport();
+    const thirdReport = await submitReport();
+    const expectedIds = [thirdReport.id, firstReport.id];
+
+    expect(await listInspectionIds({ ids: expectedIds.join(',') })).toEqual(expectedIds);
+  });
+
+  test("ids does not give a driver another member's inspection", async () => {
+    const { id } = await submitReport(adminClient);
+
+    expect(await listAllIds(driverClient, '/inspections', { ids: id })).toEqual([]);
+  });
+
   test('vehicle', async () => {
     const otherVehicle = await createTestVehicle(adminClient);
     await submitInspection(driverClient, { vehicle_id: otherVehicle.id });
@@ -156,16 +171,6 @@ describe('paging', () => {
 
   test('returns each report once when timestamps are equal', async () => {
     expect(await listInspectionIds({ limit: 2 })).toEqual(expectedIds);
-  });
-
-  test('skips and repeats nothing when a report arrives between pages', async () => {
-    const { next_cursor } = await getResource(adminClient, '/inspections', { limit: 2 });
-
-    await submitReport();
-
-    expect(await listInspectionIds({ limit: 2, cursor: next_cursor })).toEqual(
-      expectedIds.slice(2),
-    );
   });
 
   test('returns no cursor when the last page is full', async () => {

@@ -7,7 +7,7 @@ import {
 } from '@rigwalk/common';
 import sharp from 'sharp';
 import readPdfText from '../support/readPdfText.js';
-import { setUpTestApi } from '../support/testApi.js';
+import { setUpServerProcess } from '../support/serverProcess.js';
 import { createTestMember, createTestOrganization } from '../support/testClients.js';
 import { copyInspection, getCurrentRange, submitInspectionAt } from '../support/testExports.js';
 import { createTestFleet } from '../support/testFleet.js';
@@ -22,7 +22,7 @@ import {
 
 const EXIF_ORIENTATION_ROTATED_90 = 6;
 
-const api = setUpTestApi();
+const api = setUpServerProcess();
 let adminClient;
 let driverClient;
 let vehicle;
@@ -176,6 +176,17 @@ describe('GET /inspections/:id/report.pdf', () => {
     expect(text.match(/WORD\d+/g)).toEqual(words);
   });
 
+  test('repeats the carrier and the vehicle on a later page', async () => {
+    const inspection = await submitInspection(driverClient, {
+      vehicle_id: vehicle.id,
+      remarks: 'Line\n'.repeat(40),
+    });
+
+    expect(await readReportText(inspection.id)).toMatch(
+      new RegExp(`Test Freight Unit ${vehicle.unit_number} · Pre-trip · [^(]+ \\(continued\\)`),
+    );
+  });
+
   test('numbers every page', async () => {
     const inspection = await submitInspection(driverClient, {
       vehicle_id: vehicle.id,
@@ -246,7 +257,7 @@ describe('GET /export.pdf', () => {
 
   async function readReportIds() {
     const response = await requestRange().expect(200);
-    return readPdfText(response.body).match(/(?<=Report ID )\S+/g);
+    return readPdfText(response.body).match(/(?<=report ID )\S+/g);
   }
 
   test('orders reports by submitted_at', async () => {

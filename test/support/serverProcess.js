@@ -4,8 +4,11 @@ import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import net from 'node:net';
 import { createInterface } from 'node:readline';
+import pg from 'pg';
+import { createTestDatabase } from './testDatabase.js';
 
 const HOST = '127.0.0.1';
+const ERROR_LOG_PREFIX = '{"level":50';
 const DEFAULT_ENVIRONMENT = {
   HOST,
   JWT_SECRET: 'secret-that-all-test-processes-share',
@@ -25,6 +28,8 @@ function waitUntilListening(childProcess) {
     createInterface(childProcess.stdout).on('line', (line) => {
       if (line.includes('Server listening')) {
         resolve();
+      } else if (line.startsWith(ERROR_LOG_PREFIX)) {
+        console.error(line);
       }
     });
     childProcess.on('exit', (code) => reject(new Error(`The server exited with code ${code}`)));
@@ -50,6 +55,20 @@ export async function startServerProcess(databaseUrl, environment = {}) {
       return exitCode;
     },
   };
+}
+
+/**
+ * Like setUpTestApi, with the server in a child process. A test that requests a PDF needs this,
+ * because PDFKit depends on an ES module that Jest cannot load.
+ */
+export function setUpServerProcess() {
+  const api = {};
+  beforeAll(async () => {
+    Object.assign(api, await startServerProcess(await createTestDatabase()));
+    api.pool = new pg.Pool({ connectionString: api.databaseUrl });
+  });
+  afterAll(() => Promise.all([api.stop(), api.pool.end()]));
+  return api;
 }
 
 /** Runs `node ...nodeArguments` to its end and returns `{ status, stdout, stderr }`. */

@@ -6,6 +6,7 @@ import { createProxyHeaders } from '../support/testClients.js';
 import { getCurrentRange } from '../support/testExports.js';
 import { createTestFleet } from '../support/testFleet.js';
 import { submitInspection } from '../support/testRecords.js';
+import waitUntil from '../support/waitUntil.js';
 
 // About 40 MB of CSV, which is more than the socket buffers hold.
 const LARGE_EXPORT_ROW_COUNT = 40_000;
@@ -13,6 +14,8 @@ const RUNNING_COPIES_SQL = `
   FROM pg_stat_activity
   WHERE datname = current_database() AND state = 'active' AND starts_with(query, 'COPY')`;
 const EXPORT_CONNECTION_COUNT = 3;
+// More than the connections of both pools.
+const CONCURRENT_EXPORT_COUNT = 20;
 
 const api = setUpTestApi();
 let fleet;
@@ -30,8 +33,8 @@ beforeAll(async () => {
 });
 
 afterEach(async () => {
-  downloads.forEach((download) => download.destroy());
-  downloads = [];
+  jest.restoreAllMocks();
+  abortDownloads();
   await waitForCopyCount(0);
 });
 
@@ -48,16 +51,29 @@ async function startDownload() {
   return download;
 }
 
+function abortDownloads() {
+  downloads.forEach((download) => download.destroy());
+  downloads = [];
+}
+
+async function createFleetWithInspection() {
+  const newFleet = await createTestFleet(api);
+  await submitInspection(newFleet.driverClient, { vehicle_id: newFleet.vehicle.id });
+  return newFleet;
+}
+
+function sendConcurrentExports(adminClient) {
+  const sendExport = () => adminClient.get('/export.csv').query(getCurrentRange());
+  return Promise.all(Array.from({ length: CONCURRENT_EXPORT_COUNT }, sendExport));
+}
+
 async function countRunningCopies() {
   const { rowCount } = await api.pool.query(`SELECT ${RUNNING_COPIES_SQL}`);
   return rowCount;
 }
 
-async function waitForCopyCount(expectedCount) {
-  let copyCount;
-  do {
-    copyCount = await countRunningCopies();
-  } while (copyCount !== expectedCount);
+function waitForCopyCount(expectedCount) {
+  return waitUntil(async () => (await countRunningCopies()) === expectedCount);
 }
 
 async function occupyExportConnections() {
@@ -77,16 +93,32 @@ test('aborts the response when the database connection ends during the download'
 test('stops the queries of abandoned downloads and serves the next export', async () => {
   await occupyExportConnections();
 
-  downloads.forEach((download) => download.destroy());
+  abortDownloads();
   await waitForCopyCount(0);
 
   expect(await startDownload()).toHaveProperty('statusCode', 200);
 });
 
-test('accepts a submission while all export connections are in use', async () => {
+test('stops the query of a stalled download when its socket times out', async () => {
+  const setTimeoutSpy = jest.spyOn(http.ServerResponse.prototype, 'setTimeout');
+  const download = await startDownload();
+  await waitForCopyCount(1);
+
+  // Shortens the server's idle timeout, and keeps its listener.
+  setTimeoutSpy.mock.contexts[0].socket.setTimeout(1);
+  await waitForCopyCount(0);
+
+  await expect(finished(download.resume())).rejects.toMatchObject({ code: 'ECONNRESET' });
+});
+
+test('accepts a submission while many exports wait for a connection', async () => {
+  const otherFleet = await createFleetWithInspection();
   await occupyExportConnections();
+  const waitingExports = sendConcurrentExports(otherFleet.adminClient);
 
   const inspection = await submitInspection(fleet.driverClient, { vehicle_id: fleet.vehicle.id });
+  abortDownloads();
+  await waitingExports;
 
   expect(inspection.status).toBe('submitted');
 });
@@ -100,12 +132,11 @@ test('returns 429 with Retry-After when all export connections stay in use', asy
 });
 
 test('queues more short exports than there are export connections', async () => {
-  const { adminClient, vehicle } = await createTestFleet(api);
-  await submitInspection(adminClient, { vehicle_id: vehicle.id });
+  const { adminClient } = await createFleetWithInspection();
 
-  const responses = await Promise.all(
-    Array.from({ length: 12 }, () => adminClient.get('/export.csv').query(getCurrentRange())),
+  const responses = await sendConcurrentExports(adminClient);
+
+  expect(responses.map((response) => response.status)).toEqual(
+    Array(CONCURRENT_EXPORT_COUNT).fill(200),
   );
-
-  expect(responses.map((response) => response.status)).toEqual(Array(12).fill(200));
 });
