@@ -27,7 +27,7 @@ function createFlowProject(platform, otherPlatform) {
       ],
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|gifted-charts-core)',
+      '/node_modules/(?!@?react-native|@?expo|@react-navigation|react-freeze|standard-navigation|gifted-charts-core)',
       '/node_modules/(@react-native/babel-preset|react-native-worklets/plugin)/',
     ],
   };
