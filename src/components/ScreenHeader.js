@@ -43,8 +43,9 @@ export default function ScreenHeader({ title, action }) {
   const navigation = useNavigation();
   const route = useRoute();
   const insets = useSafeAreaInsets();
-  const { member } = useSession();
-  const isTopLevel = route.name === 'Home' || Boolean(route.params?.isOpenedFromMenu);
+  const { member, isAdmin } = useSession();
+  // A demoted administrator loses the menu, and so needs Back.
+  const isTopLevel = route.name === 'Home' || (isAdmin && Boolean(route.params?.isOpenedFromMenu));
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + SPACING_TOKENS.xs }]}>
