@@ -3,7 +3,7 @@ import { DEFECT_STATUS, formatVehicleName, RESOLUTION_TYPE_LABELS } from '@rigwa
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DEFECT_STATUS_STYLES } from '../constants/statusStyles';
-import { SPACING_TOKENS } from '../constants/theme';
+import { COLOR_TOKENS, SPACING_TOKENS } from '../constants/theme';
 import { formatAge, formatDate } from '../utils/dateFormats';
 import { formatCount } from '../utils/textFormats';
 import AppText from './AppText';
@@ -29,7 +29,11 @@ function DefectListItem({ defect }) {
         <AppText numberOfLines={3}>{defect.note}</AppText>
         <View style={styles.body}>
           <View style={styles.details}>
-            <IconRow icon="local-shipping" text={formatVehicleName(defect)} />
+            <IconRow
+              icon="local-shipping"
+              text={formatVehicleName(defect)}
+              color={COLOR_TOKENS.text}
+            />
             <IconRow icon="schedule" text={`Reported ${formatAge(defect.reported_at)}`} />
             <IconRow icon="assignment" text={formatCount(defect.occurrence_count, 'report')} />
             {defect.resolved_at && (

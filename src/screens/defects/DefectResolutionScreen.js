@@ -7,10 +7,11 @@ import {
   RESOLUTION_TYPE_LABELS,
   resolutionSchema,
 } from '@rigwalk/common';
+import { useEffect, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import Card from '../../components/Card';
-import ChoiceGroup from '../../components/ChoiceGroup';
 import FormTextField from '../../components/FormTextField';
+import OptionRow from '../../components/OptionRow';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import SectionTitle from '../../components/SectionTitle';
@@ -28,6 +29,11 @@ const RESOLUTION_TYPE_OPTIONS = createOptions(RESOLUTION_TYPE_LABELS);
 const NOTE_PLACEHOLDERS = {
   [RESOLUTION_TYPE.REPAIRED]: 'What was repaired?',
   [RESOLUTION_TYPE.REPAIR_UNNECESSARY]: 'Why is the vehicle safe without a repair?',
+};
+
+// The earlier resolution can be this member's own, when its response was lost.
+const MESSAGES_BY_CODE = {
+  already_resolved: 'This defect has already been resolved. Its inspection shows who signed.',
 };
 
 /**
@@ -48,16 +54,26 @@ export default function DefectResolutionScreen({ navigation, route }) {
       signature_confirmed: false,
     },
   });
-  const { control } = form;
+  const { control, getFieldState } = form;
   const { field: typeField } = useController({ control, name: 'resolution_type' });
   const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
 
-  const submission = useFormSubmission(form, async (resolution) => {
+  async function saveResolution(resolution) {
     await resolveDefect({ inspectionId: defect.inspection_id, resolution });
     showSuccessToast('Defect resolved');
     disableGuard();
     navigation.goBack();
-  });
+  }
+  const submission = useFormSubmission(form, saveResolution, MESSAGES_BY_CODE);
+
+  // An invalid note gets the focus. Any other error is in the signature, which can be off screen.
+  const { submitCount } = form.formState;
+  const scrollViewRef = useRef(null);
+  useEffect(() => {
+    if (submitCount > 0 && !getFieldState('resolution_note').invalid) {
+      scrollViewRef.current.scrollToEnd();
+    }
+  }, [submitCount, getFieldState]);
 
   function changeResolutionType(resolutionType) {
     if (resolutionType !== typeField.value) {
@@ -72,14 +88,17 @@ export default function DefectResolutionScreen({ navigation, route }) {
       title="Resolve defect"
       actionBar={<SubmitButton label="Sign and resolve" submission={submission} />}
     >
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef}>
         <DefectSummaryCard defect={defect} />
         <SectionTitle title="Resolution" hasRule />
-        <ChoiceGroup
-          options={RESOLUTION_TYPE_OPTIONS}
-          value={typeField.value}
-          onChange={changeResolutionType}
-        />
+        {RESOLUTION_TYPE_OPTIONS.map(({ value, label }) => (
+          <OptionRow
+            key={value}
+            label={label}
+            isSelected={value === typeField.value}
+            onPress={() => changeResolutionType(value)}
+          />
+        ))}
         <FormTextField
           control={control}
           name="resolution_note"

@@ -13,7 +13,11 @@ export default function DefectSummaryCard({ defect }) {
       <View style={styles.header}>
         <View style={styles.details}>
           <AppText variant="title">{defect.item_label}</AppText>
-          <IconRow icon="local-shipping" text={formatVehicleName(defect)} />
+          <IconRow
+            icon="local-shipping"
+            text={formatVehicleName(defect)}
+            color={COLOR_TOKENS.text}
+          />
           <IconRow icon="schedule" text={`Reported ${formatAge(defect.reported_at)}`} />
         </View>
         {defect.photo_key && (

@@ -42,10 +42,11 @@ function DefectEvent({ event }) {
       </View>
       <View style={[styles.eventText, hasNextStep && styles.spacedEventText]}>
         <View>
-          <AppText variant="detailStrong">{event.title}</AppText>
-          <AppText variant="detail">
-            {[event.signatureName, formatDateTime(event.occurredAt)].filter(Boolean).join(' · ')}
-          </AppText>
+          <View style={styles.eventHeader}>
+            <AppText variant="detailStrong">{event.title}</AppText>
+            <AppText variant="detail">{formatDateTime(event.occurredAt)}</AppText>
+          </View>
+          {event.signatureName && <AppText variant="detail">{event.signatureName}</AppText>}
         </View>
         {event.note && <AppText>{event.note}</AppText>}
         {event.noteAmendedAt && (
@@ -92,8 +93,19 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', gap: SPACING_TOKENS.md },
   iconColumn: { alignItems: 'center' },
-  connector: { flex: 1, width: 2, backgroundColor: COLOR_TOKENS.divider },
+  connector: {
+    flex: 1,
+    width: 2,
+    minHeight: SPACING_TOKENS.md,
+    backgroundColor: COLOR_TOKENS.divider,
+  },
   eventText: { flex: 1, gap: SPACING_TOKENS.xs },
+  eventHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING_TOKENS.sm,
+  },
   spacedEventText: { paddingBottom: SPACING_TOKENS.md },
   nextStep: { alignItems: 'center' },
 });

@@ -30,10 +30,7 @@ export default function InspectionActions({ inspection, isOnServer, isReceipt })
   }
 
   function inspectTrailer() {
-    navigation.replace('StartInspection', {
-      vehicleType: VEHICLE_TYPE.TRAILER,
-      type: inspection.type,
-    });
+    navigation.replace('StartInspection', { vehicleType: VEHICLE_TYPE.TRAILER });
   }
 
   // Until delivery, buttons are disabled and not hidden, so that none moves just before a tap.

@@ -5,14 +5,16 @@ import Photo from '../../components/Photo';
 import Screen from '../../components/Screen';
 import { COLOR_TOKENS } from '../../constants/theme';
 
-const PLACEHOLDER_ASPECT_RATIO = 4 / 3;
+// Zoom limits panning to the bounds of its child, so the child has the photo's own shape.
+function fitInViewport(aspectRatio, viewport) {
+  return { aspectRatio, width: Math.min(viewport.width, viewport.height * aspectRatio) };
+}
 
 export default function PhotoViewerScreen({ route }) {
   const { fileName, photoKey, itemLabel } = route.params;
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
-  const [aspectRatio, setAspectRatio] = useState(PLACEHOLDER_ASPECT_RATIO);
-  // Zoom limits panning to the bounds of its child, so the child has the photo's own shape.
-  const width = Math.min(viewport.width, viewport.height * aspectRatio);
+  const [aspectRatio, setAspectRatio] = useState(null);
+  const isLoaded = aspectRatio !== null;
 
   return (
     <Screen title={itemLabel}>
@@ -24,7 +26,11 @@ export default function PhotoViewerScreen({ route }) {
             accessibilityLabel={`Photo of ${itemLabel}`}
             allowDownscaling={false}
             onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-            style={[styles.photo, { width, aspectRatio }]}
+            style={[
+              styles.photo,
+              fitInViewport(aspectRatio ?? 1, viewport),
+              isLoaded && styles.loadedPhoto,
+            ]}
           />
         </Zoom>
       </View>
@@ -36,4 +42,5 @@ const styles = StyleSheet.create({
   viewport: { flex: 1, backgroundColor: COLOR_TOKENS.backdrop },
   zoom: { alignItems: 'stretch' },
   photo: { borderRadius: 0 },
+  loadedPhoto: { backgroundColor: COLOR_TOKENS.backdrop },
 });
