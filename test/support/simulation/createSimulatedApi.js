@@ -24,7 +24,8 @@ export default function createSimulatedApi() {
   }
 
   return {
-    handlePost: (path, body) => (path === '/inspections' ? storeSubmission(body) : storePhoto(path.split('/')[2], body)),
+    handlePost: (path, body) =>
+      path === '/inspections' ? storeSubmission(body) : storePhoto(path.split('/')[2], body),
     listSubmissions: () => [...submissionsById.values()],
     listPhotoContents: () => [...photosByItemId.values()],
     deleteAllData() {

@@ -9,7 +9,12 @@ const MEMBER = { id: 'member-1', email: 'dana@example.test', display_name: 'Dana
 const TEMPLATE = {
   id: 'template-1',
   version: 1,
-  items: ['Horn', 'Tires', 'Mirrors'].map((label) => ({ id: label, section: 'Cab', label, required: true })),
+  items: ['Horn', 'Tires', 'Mirrors'].map((label) => ({
+    id: label,
+    section: 'Cab',
+    label,
+    required: true,
+  })),
 };
 
 /** A photo's content is its source URI, so a test can tell which photo reached the server. */
@@ -51,12 +56,19 @@ export default function createSimulatedPhone() {
     });
 
     function startDraft(vehicleId) {
-      return draftEditor.startDraft({ member: MEMBER, vehicle: { id: vehicleId }, template: TEMPLATE, type: 'pre_trip' });
+      return draftEditor.startDraft({
+        member: MEMBER,
+        vehicle: { id: vehicleId },
+        template: TEMPLATE,
+        type: 'pre_trip',
+      });
     }
 
     /** Continues or starts the vehicle's draft, signs it and resolves to the unsigned draft. */
     async function signReport({ vehicleId, photoUris = [] }) {
-      const existingDraft = recordStorage.listRecords().find(({ vehicle }) => vehicle.id === vehicleId);
+      const existingDraft = recordStorage
+        .listRecords()
+        .find(({ vehicle }) => vehicle.id === vehicleId);
       const draft = existingDraft ?? recordStorage.getRecord(await startDraft(vehicleId));
       const items = draft.values.checklist_items.map((item) => ({ ...item, result: 'pass' }));
 
