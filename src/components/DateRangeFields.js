@@ -1,10 +1,10 @@
+import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING_TOKENS } from '../constants/theme';
 import { usePlatform } from '../context/PlatformContext';
 import useCurrentDate from '../hooks/useCurrentDate';
-import { formatDate } from '../utils/dateFormats';
 import {
   findDateRangePreset,
   formatCalendarDate,
@@ -19,11 +19,12 @@ import SelectField from './SelectField';
 
 const BOUND_LABELS = { from: 'From', to: 'To' };
 
-/** Edits a `{ from, to }` range through presets or a date picker. */
-export default function DateRangeFields({ range, errorMessage, onChange }) {
+/** Edits a `{ from, to }` range. presetNames are keys of the result of getDateRangePresets. */
+export default function DateRangeFields({ range, presetNames, errorMessage, onChange }) {
   const { DatePicker } = usePlatform();
   const currentDate = useCurrentDate();
   const [openBoundName, setOpenBoundName] = useState(null);
+  const presets = presetNames.map((presetName) => getDateRangePresets(currentDate)[presetName]);
   const activePreset = findDateRangePreset(range, currentDate);
   const closePicker = () => setOpenBoundName(null);
 
@@ -39,7 +40,7 @@ export default function DateRangeFields({ range, errorMessage, onChange }) {
   return (
     <View style={styles.container}>
       <FilterChipRow>
-        {Object.values(getDateRangePresets(currentDate)).map((preset) => (
+        {presets.map((preset) => (
           <FilterChip
             key={preset.label}
             label={preset.label}
@@ -53,7 +54,7 @@ export default function DateRangeFields({ range, errorMessage, onChange }) {
           <View key={boundName} style={styles.bound}>
             <SelectField
               label={label}
-              valueText={formatDate(range[boundName])}
+              valueText={format(parseISO(range[boundName]), 'MMM d, yyyy')}
               icon={boundName === openBoundName ? 'edit-calendar' : 'event'}
               onPress={() => setOpenBoundName(boundName)}
             />

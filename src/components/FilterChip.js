@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS_TOKENS.pill,
     backgroundColor: COLOR_TOKENS.divider,
   },
-  chipWithArrow: { paddingRight: SPACING_TOKENS.xs },
+  chipWithArrow: { paddingRight: 2 },
   activeChip: { backgroundColor: COLOR_TOKENS.brand },
   checkIcon: { marginRight: SPACING_TOKENS.xs },
 });

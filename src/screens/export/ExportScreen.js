@@ -13,6 +13,8 @@ import { getDateRangePresets } from '../../utils/dateRanges';
 import ExportActions from './ExportActions';
 import FilterField from './FilterField';
 
+const PRESET_NAMES = ['lastMonth', 'lastThreeMonths'];
+
 export default function ExportScreen() {
   const presets = getDateRangePresets(useCurrentDate());
   const [selectedRange, setSelectedRange] = useState(null);
@@ -32,6 +34,7 @@ export default function ExportScreen() {
         <SectionTitle title="Date range" hasRule />
         <DateRangeFields
           range={range}
+          presetNames={PRESET_NAMES}
           errorMessage={rangeErrorMessage}
           onChange={setSelectedRange}
         />

@@ -8,8 +8,7 @@ import useLiveFeed from '../../hooks/useLiveFeed';
 import DashboardTiles from './DashboardTiles';
 import FeedStatusIndicator from './FeedStatusIndicator';
 import InspectionFeedList from './InspectionFeedList';
-import InspectionFilterChips from './InspectionFilterChips';
-import { createListParams, EMPTY_FILTERS, hasActiveFilter } from './inspectionFilters';
+import { createListParams, EMPTY_FILTERS, isEmptyHistory } from './inspectionFilters';
 import LocalRecordSections from './LocalRecordSections';
 import SetupSteps from './SetupSteps';
 import StartInspectionButton from './StartInspectionButton';
@@ -23,7 +22,7 @@ export default function AdminHomeScreen() {
   const dashboard = useDashboard();
   const query = useInspectionList(createListParams(filters));
   const inspections = useDeliveredInspections(query.data);
-  const isNewOrganization = query.data?.length === 0 && !hasActiveFilter(filters);
+  const isNewOrganization = isEmptyHistory(query.data, filters);
 
   const header = (
     <>
@@ -33,7 +32,6 @@ export default function AdminHomeScreen() {
       <SectionTitle title="Inspections">
         <FeedStatusIndicator status={feedStatus} />
       </SectionTitle>
-      {!isNewOrganization && <InspectionFilterChips filters={filters} onChange={setFilters} />}
     </>
   );
 
@@ -44,6 +42,7 @@ export default function AdminHomeScreen() {
         query={query}
         data={inspections}
         header={header}
+        onFiltersChange={setFilters}
         refreshData={() => Promise.all([query.refetch(), dashboard.refetch()])}
       />
     </Screen>

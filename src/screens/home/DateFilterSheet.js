@@ -8,6 +8,8 @@ import useCurrentDate from '../../hooks/useCurrentDate';
 import useScrollContentStyle from '../../hooks/useScrollContentStyle';
 import { getDateRangePresets } from '../../utils/dateRanges';
 
+const PRESET_NAMES = ['today', 'lastSevenDays', 'lastMonth'];
+
 /** selectedRange and the argument of onSelect are `{ from, to }`, or null for all dates. */
 export default function DateFilterSheet({ selectedRange, onSelect, onClose }) {
   const contentStyle = useScrollContentStyle();
@@ -22,7 +24,7 @@ export default function DateFilterSheet({ selectedRange, onSelect, onClose }) {
   return (
     <BottomSheet title="Dates" onClose={onClose}>
       <ScrollView contentContainerStyle={contentStyle}>
-        <DateRangeFields range={range} onChange={setRange} />
+        <DateRangeFields range={range} presetNames={PRESET_NAMES} onChange={setRange} />
         <ButtonRow>
           <Button label="All dates" variant="outline" onPress={() => applyRange(null)} />
           <Button label="Apply" onPress={() => applyRange(range)} />

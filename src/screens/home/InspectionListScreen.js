@@ -6,7 +6,6 @@ import { useSession } from '../../context/SessionContext';
 import useInspectionList from '../../hooks/useInspectionList';
 import DriverEmptyState from './DriverEmptyState';
 import InspectionFeedList from './InspectionFeedList';
-import InspectionFilterChips from './InspectionFilterChips';
 import { createListParams, EMPTY_FILTERS } from './inspectionFilters';
 
 function AdminInspectionList({ initialFilters }) {
@@ -15,11 +14,7 @@ function AdminInspectionList({ initialFilters }) {
 
   return (
     <Screen title="Inspections">
-      <InspectionFeedList
-        filters={filters}
-        query={query}
-        header={<InspectionFilterChips filters={filters} onChange={setFilters} />}
-      />
+      <InspectionFeedList filters={filters} query={query} onFiltersChange={setFilters} />
     </Screen>
   );
 }
