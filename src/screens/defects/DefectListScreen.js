@@ -57,7 +57,7 @@ function EmptyDefectList({ status, vehicleOption, onClearVehicle }) {
 }
 
 export default function DefectListScreen({ route }) {
-  const [status, setStatus] = useState(DEFECT_STATUS.OPEN);
+  const [status, setStatus] = useState(route.params?.status ?? DEFECT_STATUS.OPEN);
   const [vehicleOption, setVehicleOption] = useState(route.params?.vehicle ?? null);
   const [openSheetName, setOpenSheetName] = useState(null);
   const query = useDefectList({ status, vehicle: vehicleOption?.value });
