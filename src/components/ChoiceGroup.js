@@ -40,7 +40,7 @@ function Choice({
 export default function ChoiceGroup({ options, value, onChange, ...fieldProps }) {
   return (
     <Field {...fieldProps}>
-      <View role="radiogroup" style={styles.row}>
+      <View role="radiogroup" style={[styles.row, options.length > 2 && styles.denseRow]}>
         {options.map((option) => (
           <Choice
             key={option.value}
@@ -55,7 +55,9 @@ export default function ChoiceGroup({ options, value, onChange, ...fieldProps })
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING_TOKENS.xs },
+  row: { flexDirection: 'row', gap: SPACING_TOKENS.sm },
+  // Keeps five choices 48 dp wide on a 320 dp screen.
+  denseRow: { gap: SPACING_TOKENS.xs },
   choice: {
     flex: 1,
     flexDirection: 'row',

@@ -8,6 +8,8 @@ const SEQUENCE_COUNT = 1000;
 // Each run either consumes a fault or makes progress, so only a stuck record reaches this count.
 const MAX_QUEUE_RUN_COUNT = 200;
 
+jest.useFakeTimers();
+
 // A fault replaces one operation. killApp returns a promise that never settles.
 const COMMON_FAULTS = {
   none: (operation) => operation(),
@@ -95,12 +97,12 @@ async function runSequence({ reports, storageFaultNames, networkFaultNames }) {
       return applyFault(operation, killApp);
     }
 
-    const app = await phone.launchApp({
+    const launchPromise = phone.launchApp({
       runOperation: (operation) => applyNextFault(storageFaults, operation),
       post: (path, body) => applyNextFault(networkFaults, () => api.handlePost(path, body)),
     });
-    const outcome = await Promise.race([killPromise, signReportsAndSend(app)]);
-    app.submissionQueue.stop();
+    const outcome = await Promise.race([killPromise, launchPromise.then(signReportsAndSend)]);
+    jest.clearAllTimers();
     return outcome;
   }
 

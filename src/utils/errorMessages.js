@@ -1,5 +1,4 @@
 const MESSAGES_BY_CODE = {
-  already_resolved: 'Another administrator has already resolved this defect.',
   connection_failed: "Can't reach Rigwalk. Check your connection and try again.",
   forbidden: 'Only an administrator can do this.',
   invalid_credentials: 'Wrong e-mail or password.',
