@@ -1,7 +1,19 @@
 // Hermes has no Intl.supportedValuesOf, so the zones come from a package.
 import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
 
-const LEADING_COUNTRY_CODE = 'US';
+const LEADING_ZONE_NAMES = [
+  'America/New_York',
+  'America/Chicago',
+  'America/Denver',
+  'America/Phoenix',
+  'America/Los_Angeles',
+  'America/Anchorage',
+  'Pacific/Honolulu',
+];
+
+function findZone(name) {
+  return rawTimeZones.find((zone) => zone.name === name);
+}
 
 /** Returns lowercase words without accents, so "sao paulo" matches "São Paulo" and "Sao_Paulo". */
 function normalizeText(text) {
@@ -31,18 +43,16 @@ function createOption({ name, alternativeName, countryName, mainCities }) {
 }
 
 /** Returns the SelectionSheet options that match search, with the United States first. */
-export function listTimeZoneOptions(search = '') {
-  const zones = rawTimeZones.filter((zone) => matchesSearch(zone, search));
-  // rawTimeZones runs from west to east, which would start the list with the Aleutian Islands.
-  const leadingZones = zones.filter((zone) => zone.countryCode === LEADING_COUNTRY_CODE).reverse();
-  const otherZones = zones.filter((zone) => zone.countryCode !== LEADING_COUNTRY_CODE);
-  return [...leadingZones, ...otherZones].map(createOption);
+export function listTimeZoneOptions(search) {
+  const otherZones = rawTimeZones.filter((zone) => !LEADING_ZONE_NAMES.includes(zone.name));
+  return [...LEADING_ZONE_NAMES.map(findZone), ...otherZones]
+    .filter((zone) => !search || matchesSearch(zone, search))
+    .map(createOption);
 }
 
 /** A name such as "America/Detroit" gives the option of the zone whose rules it shares. */
 export function getTimeZoneOption(timeZoneName) {
   const matchingZone =
-    rawTimeZones.find((zone) => zone.name === timeZoneName) ??
-    rawTimeZones.find((zone) => zone.group.includes(timeZoneName));
+    findZone(timeZoneName) ?? rawTimeZones.find((zone) => zone.group.includes(timeZoneName));
   return matchingZone ? createOption(matchingZone) : { value: timeZoneName, label: timeZoneName };
 }

@@ -39,7 +39,7 @@ export default function SignInScreen({ navigation, route }) {
   return (
     <SignedOutScreen>
       <View style={styles.brand}>
-        <Logo size={64} color={COLOR_TOKENS.brand} />
+        <Logo size={56} color={COLOR_TOKENS.brand} />
         <AppText variant="display" role="heading" color={COLOR_TOKENS.brand}>
           Rigwalk
         </AppText>

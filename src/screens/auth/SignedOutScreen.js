@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
   card: {
     width: '100%',
     maxWidth: 420,
-    gap: SPACING_TOKENS.lg,
+    gap: SPACING_TOKENS.md,
     padding: SPACING_TOKENS.xxl,
     borderRadius: RADIUS_TOKENS.panel,
     backgroundColor: COLOR_TOKENS.card,

@@ -22,7 +22,7 @@ export default function MemberSheet({ member, onClose }) {
             title="Password reset code"
             code={resetCode.reset_code}
             expiresAt={resetCode.expires_at}
-            instructions="It works once and is shown only now. They open Rigwalk and tap “Forgot password?”."
+            instructions="It works once and is shown only now. They enter it under “Forgot password?” on the sign-in screen."
             shareMessage={createResetMessage(resetCode, member)}
           />
         ) : (

@@ -1,4 +1,4 @@
 export const ROLE_DESCRIPTIONS = {
-  driver: 'Does inspections and sees only their own.',
-  admin: 'Manages the whole fleet and sees every report.',
+  driver: 'Inspects and sees their own reports.',
+  admin: 'Runs the fleet and sees every report.',
 };
