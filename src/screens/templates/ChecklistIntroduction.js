@@ -23,7 +23,7 @@ export default function ChecklistIntroduction({ editor }) {
       <AppText variant="detail">
         {editor.itemCount === 0
           ? 'Start with brakes, tires, lights and the other standard items for the vehicle type, or add your own.'
-          : 'Drag an item to reorder it. Tap it to move, rename or remove it.'}
+          : 'Drag to reorder. Tap an item to edit it.'}
       </AppText>
       <FieldError message={editor.error?.message} />
     </View>

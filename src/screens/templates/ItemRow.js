@@ -19,7 +19,7 @@ function ItemRow({
 }) {
   return (
     <View style={[rowStyles.row, (isSelected || isDragging) && rowStyles.highlighted]}>
-      <DragHandle name={label} onDragStart={onDragStart} />
+      <DragHandle name={label} isDragging={isDragging} onDragStart={onDragStart} />
       <Touchable
         aria-label={`Edit ${label}`}
         aria-expanded={isSelected}

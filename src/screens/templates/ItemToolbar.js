@@ -41,26 +41,31 @@ export default function ItemToolbar({ editor, scroll }) {
   ];
 
   return (
-    <View role="toolbar" style={styles.toolbar}>
-      {actions.map(({ label, icon, ...touchableProps }) => (
-        <Touchable
-          key={label}
-          aria-label={`${label} ${item.label}`}
-          style={styles.action}
-          {...touchableProps}
-        >
-          <Icon name={icon} color={COLOR_TOKENS.charcoal} />
-          <AppText
-            variant="caption"
-            color={COLOR_TOKENS.charcoal}
-            maxFontSizeMultiplier={1.3}
-            isCentered
+    <>
+      <AppText variant="detailStrong" numberOfLines={1} isCentered>
+        {item.label}
+      </AppText>
+      <View role="toolbar" style={styles.toolbar}>
+        {actions.map(({ label, icon, ...touchableProps }) => (
+          <Touchable
+            key={label}
+            aria-label={`${label} ${item.label}`}
+            style={styles.action}
+            {...touchableProps}
           >
-            {label}
-          </AppText>
-        </Touchable>
-      ))}
-    </View>
+            <Icon name={icon} color={COLOR_TOKENS.charcoal} />
+            <AppText
+              variant="caption"
+              color={COLOR_TOKENS.charcoal}
+              maxFontSizeMultiplier={1.3}
+              isCentered
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </>
   );
 }
 

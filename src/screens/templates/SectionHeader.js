@@ -12,28 +12,26 @@ export default function SectionHeader({ editor, sectionIndex }) {
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        <AppText variant="sectionTitle" role="heading" style={styles.title}>
+        <AppText variant="sectionTitle" role="heading" numberOfLines={3} style={styles.title}>
           {section.name}
         </AppText>
-        <View style={styles.buttons}>
-          {editor.sections.length > 1 && (
-            <IconButton
-              icon="swap-vert"
-              accessibilityLabel={`Move section ${section.name}`}
-              onPress={() => editor.openSheet({ type: SHEET_TYPE.REORDER_SECTIONS })}
-            />
-          )}
+        {editor.sections.length > 1 && (
           <IconButton
-            icon="edit"
-            accessibilityLabel={`Rename section ${section.name}`}
-            onPress={() => editor.openSheet({ type: SHEET_TYPE.RENAME_SECTION, section })}
+            icon="swap-vert"
+            accessibilityLabel={`Move section ${section.name}`}
+            onPress={() => editor.openSheet({ type: SHEET_TYPE.REORDER_SECTIONS })}
           />
-          <IconButton
-            icon="delete-outline"
-            accessibilityLabel={`Remove section ${section.name}`}
-            onPress={() => editor.requestSectionRemoval(section)}
-          />
-        </View>
+        )}
+        <IconButton
+          icon="edit"
+          accessibilityLabel={`Rename section ${section.name}`}
+          onPress={() => editor.openSheet({ type: SHEET_TYPE.RENAME_SECTION, section })}
+        />
+        <IconButton
+          icon="delete-outline"
+          accessibilityLabel={`Remove section ${section.name}`}
+          onPress={() => editor.requestSectionRemoval(section)}
+        />
       </View>
       <FieldError message={sectionError?.name?.message} />
       <FieldError message={sectionError?.items?.message} />
@@ -45,11 +43,9 @@ const styles = StyleSheet.create({
   header: { gap: SPACING_TOKENS.sm, paddingBottom: SPACING_TOKENS.md },
   titleRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     borderBottomWidth: 2,
     borderBottomColor: COLOR_TOKENS.brand,
   },
-  title: { paddingVertical: SPACING_TOKENS.xs },
-  buttons: { flexDirection: 'row', marginLeft: 'auto' },
+  title: { flex: 1, paddingVertical: SPACING_TOKENS.xs },
 });

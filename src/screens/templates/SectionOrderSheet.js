@@ -20,7 +20,7 @@ export default function SectionOrderSheet({ sections, onMove, onClose }) {
     const index = sections.indexOf(section);
     return (
       <View style={[rowStyles.row, isActive && rowStyles.highlighted]}>
-        <DragHandle name={`section ${section.name}`} onDragStart={drag} />
+        <DragHandle name={`section ${section.name}`} isDragging={isActive} onDragStart={drag} />
         <View style={rowStyles.text}>
           <AppText variant="label" numberOfLines={3}>
             {section.name}

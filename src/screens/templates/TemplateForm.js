@@ -51,6 +51,7 @@ export default function TemplateForm({ title, template }) {
   }
 
   async function submitForm() {
+    editor.clearSelection();
     await submission.submitForm();
     scrollToFirstError();
   }

@@ -29,6 +29,11 @@ export default function useChecklistEditor({ control, getValues }) {
     [getValues, setSections],
   );
 
+  function openSheet(nextSheet) {
+    setSelectedItemId(null);
+    setSheet(nextSheet);
+  }
+
   function confirmLoss(dialogText) {
     return confirmationDialog.requestConfirmation({ ...dialogText, isDestructive: true });
   }
@@ -77,7 +82,7 @@ export default function useChecklistEditor({ control, getValues }) {
     toggleSelection,
     clearSelection: () => setSelectedItemId(null),
     sheet,
-    openSheet: setSheet,
+    openSheet,
     closeSheet: () => setSheet(null),
     moveRow: (fromIndex, toIndex) => setSections(moveItem(sections, fromIndex, toIndex)),
     setItemRequired,

@@ -28,8 +28,8 @@ export default function useTemplateArchiving({ id, name, version, is_default }) 
 
   async function requestArchiving() {
     const consequence = is_default
-      ? `“${name}” will stop being a default, and drivers can no longer choose it.`
-      : `Drivers can no longer choose “${name}”.`;
+      ? `“${name}” will stop being a default, and drivers will no longer see it.`
+      : `Drivers will no longer see “${name}”.`;
     const isConfirmed = await confirmationDialog.requestConfirmation({
       title: 'Archive this template?',
       message: `${consequence} Past inspections stay as they are.`,

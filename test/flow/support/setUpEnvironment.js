@@ -4,6 +4,8 @@ import { startClock, stopClock } from './clock';
 import { installFakes, switchToNewPhone } from './phone';
 
 const ASYNC_QUERY_TIMEOUT_MS = 15_000;
+// react-native-draggable-flatlist 4.0.3 calls InteractionManager whenever its rows change.
+const EXPECTED_WARNING_PATTERN = /^InteractionManager has been deprecated/;
 
 // Real responses update the app at any moment, so no act() scope can contain every update.
 global.IS_REACT_ACT_ENVIRONMENT = false;
@@ -14,7 +16,12 @@ installFakes();
 // Collected instead of thrown, because the app could catch an exception.
 const consoleMessages = [];
 for (const level of ['error', 'warn']) {
-  console[level] = (...values) => consoleMessages.push(`console.${level}: ${format(...values)}`);
+  console[level] = (...values) => {
+    const message = format(...values);
+    if (!EXPECTED_WARNING_PATTERN.test(message)) {
+      consoleMessages.push(`console.${level}: ${message}`);
+    }
+  };
 }
 
 beforeEach(startClock);
