@@ -16,12 +16,13 @@ function setConnected(value) {
 }
 
 export function installConnectivity() {
-  NativeModules.RNCNetInfo = {
+  // jest-expo defines this property without a setter.
+  Object.assign(NativeModules.RNCNetInfo, {
     getCurrentState: createNativeMethod(getNetworkState),
     configure() {},
     addListener() {},
     removeListeners() {},
-  };
+  });
 }
 
 export function isOnline() {
