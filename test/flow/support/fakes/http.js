@@ -27,6 +27,10 @@ function assertOnline() {
 async function requestUpstream(request) {
   const { url, headers } = createUpstreamRequest(request);
   const clientRequest = http.request(url, { method: request.method, headers, agent: false });
+  // A phone sends Content-Length with every body. Node omits it for DELETE.
+  if (request.bytes) {
+    clientRequest.setHeader('Content-Length', request.bytes.length);
+  }
   const [response] = await once(clientRequest.end(request.bytes), 'response');
   return { status: response.statusCode, headers: response.headers, bytes: await buffer(response) };
 }
