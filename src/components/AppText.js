@@ -19,6 +19,6 @@ export default function AppText({ variant = 'body', color, isCentered, style, ..
 
 const styles = StyleSheet.create({
   // flexShrink lets text wrap inside a row instead of overflowing it.
-  text: { color: COLOR_TOKENS.text, flexShrink: 1 },
+  text: { color: COLOR_TOKENS.text, flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 });

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { getExportCount } from '../api/exportApi';
+import { EXPORT_COUNT_QUERY_KEY } from '../constants/feedQueryKeys';
 import { useHttpClient } from '../context/SessionContext';
-import { EXPORT_COUNT_QUERY_KEY } from '../sync/createFeedUpdater';
 
 /** A query for the number of inspections that an export with params would contain. */
 export default function useExportCount(params, { enabled }) {

@@ -1,5 +1,5 @@
 import { listInspections } from '../api/inspectionApi';
-import { INSPECTION_LIST_QUERY_KEY } from '../sync/createFeedUpdater';
+import { INSPECTION_LIST_QUERY_KEY } from '../constants/feedQueryKeys';
 import usePagedQuery from './usePagedQuery';
 
 /** params are the query parameters of GET /inspections. */

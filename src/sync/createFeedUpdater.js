@@ -1,12 +1,10 @@
 import { MAX_INSPECTION_ID_FILTER_COUNT } from '@rigwalk/common';
 import { listInspections } from '../api/inspectionApi';
 import { FEED_REFETCH_THROTTLE_MS, FEED_ROW_THROTTLE_MS } from '../config/feedTimeouts';
+import { EXPORT_COUNT_QUERY_KEY, INSPECTION_LIST_QUERY_KEY } from '../constants/feedQueryKeys';
 import { QUERY_KEY } from '../constants/queryKeys';
 import createThrottledTask from './createThrottledTask';
 import mergeInspectionRows from './mergeInspectionRows';
-
-export const INSPECTION_LIST_QUERY_KEY = [QUERY_KEY.INSPECTIONS, 'list'];
-export const EXPORT_COUNT_QUERY_KEY = [QUERY_KEY.INSPECTIONS, 'exportCount'];
 
 const DEPENDENT_QUERY_KEYS = [
   [QUERY_KEY.DASHBOARD],
@@ -50,8 +48,9 @@ export default function createFeedUpdater({ httpClient, queryClient }) {
   const dependentRefetchTasks = DEPENDENT_QUERY_KEYS.map(createRefetchTask);
 
   async function updateList(queryKey, changedIds) {
+    const listParams = queryKey.at(-1);
     const page = await listInspections(httpClient, {
-      ...queryKey.at(-1),
+      ...listParams,
       ids: changedIds.join(','),
       limit: changedIds.length,
     }).catch(() => null);

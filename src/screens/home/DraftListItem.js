@@ -22,8 +22,9 @@ export default function DraftListItem({ inspectionId }) {
       />
       <IconRow
         icon="schedule"
-        text={`${INSPECTION_TYPE_LABELS[draft.type]} · ${formatDateTime(draft.started_at)} · ${progress.text}`}
+        text={`${INSPECTION_TYPE_LABELS[draft.type]} · ${formatDateTime(draft.started_at)}`}
       />
+      <IconRow icon="checklist" text={progress.text} />
       <ProgressBar fraction={progress.fraction} accessibilityLabel="Draft progress" />
     </Card>
   );

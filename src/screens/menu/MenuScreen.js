@@ -1,5 +1,5 @@
 import { MEMBER_ROLE_LABELS } from '@rigwalk/common';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import Logo from '../../components/Logo';
@@ -19,9 +19,13 @@ const MENU_ITEMS = [
   { screenName: 'Settings', label: 'Settings', icon: 'settings' },
 ];
 
+// A shorter window needs the logo's space for the rows.
+const MIN_WINDOW_HEIGHT_FOR_LOGO = 720;
+
 export default function MenuScreen({ navigation, route }) {
   const { member } = useSession();
   const insets = useSafeAreaInsets();
+  const isLogoVisible = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_LOGO;
   const [signOut] = useSignOut();
   const { activeScreenName } = route.params;
 
@@ -47,10 +51,14 @@ export default function MenuScreen({ navigation, route }) {
       <View style={styles.panel}>
         <ScrollView contentContainerStyle={[styles.content, insetStyle]}>
           <View style={styles.identity}>
-            <Logo size={56} color={COLOR_TOKENS.textInverse} />
-            <AppText variant="headline" color={COLOR_TOKENS.textInverse}>
-              Rigwalk
-            </AppText>
+            {isLogoVisible && (
+              <>
+                <Logo size={56} color={COLOR_TOKENS.textInverse} />
+                <AppText variant="headline" color={COLOR_TOKENS.textInverse}>
+                  Rigwalk
+                </AppText>
+              </>
+            )}
             <AppText color={COLOR_TOKENS.textInverse} isCentered>
               {member.display_name}
             </AppText>
@@ -88,10 +96,10 @@ const styles = StyleSheet.create({
   identity: {
     alignItems: 'center',
     gap: SPACING_TOKENS.xs,
-    paddingVertical: SPACING_TOKENS.xl,
+    paddingVertical: SPACING_TOKENS.lg,
     borderBottomWidth: 1,
     borderBottomColor: COLOR_TOKENS.dividerInverse,
   },
-  items: { flexGrow: 1, gap: SPACING_TOKENS.xs, paddingVertical: SPACING_TOKENS.lg },
+  items: { flexGrow: 1, paddingVertical: SPACING_TOKENS.md },
   signOutRow: { borderWidth: 1, borderColor: COLOR_TOKENS.dividerInverse },
 });
