@@ -4,7 +4,8 @@ import { existsSync } from 'node:fs';
 import process from 'node:process';
 import pg from 'pg';
 
-const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/rigwalk_dev';
+const DEFAULT_SERVER_URL = 'postgres://postgres:postgres@127.0.0.1:5432';
+const DEFAULT_DATABASE_NAME = 'rigwalk_dev';
 const CONNECTION_TIMEOUT_MS = 5000;
 
 export function loadEnvironmentFile() {
@@ -14,7 +15,16 @@ export function loadEnvironmentFile() {
 }
 
 export function getDevelopmentDatabaseUrl() {
-  return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  const url = URL.parse(process.env.DATABASE_URL || DEFAULT_SERVER_URL);
+  if (!url?.protocol.startsWith('postgres')) {
+    // The message omits the value, which can contain a password.
+    throw new Error(
+      'DATABASE_URL must be a URL such as postgres://user:password@host:5432/database',
+    );
+  }
+  // Without a name, pg would use the role's own database, such as "postgres".
+  url.pathname = url.pathname.slice(1) || DEFAULT_DATABASE_NAME;
+  return url.href;
 }
 
 /** Returns the URL of databaseName on the server that DATABASE_URL names. */
