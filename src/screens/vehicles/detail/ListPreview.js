@@ -1,18 +1,30 @@
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import IconRow from '../../../components/IconRow';
 import QueryStatus from '../../../components/QueryStatus';
 import SectionTitle from '../../../components/SectionTitle';
 
 export const PREVIEW_ITEM_COUNT = 3;
 
+function PreviewItems({ query, emptyText, renderItem }) {
+  if (query.isPending && query.isPaused) {
+    return <IconRow icon="cloud-off" text="This will load when you reconnect." />;
+  }
+  if (!query.data) {
+    return <QueryStatus query={query} />;
+  }
+  if (query.data.length === 0) {
+    return <AppText variant="detail">{emptyText}</AppText>;
+  }
+  return query.data.slice(0, PREVIEW_ITEM_COUNT).map(renderItem);
+}
+
 /** A section with the first items of a usePagedQuery result. onOpenList opens all of them. */
 export default function ListPreview({ title, query, emptyText, renderItem, onOpenList }) {
-  const items = query.data?.slice(0, PREVIEW_ITEM_COUNT);
-
   return (
     <>
       <SectionTitle title={title}>
-        {items?.length > 0 && (
+        {query.data?.length > 0 && (
           <Button
             label="See all"
             accessibilityLabel={`See all: ${title}`}
@@ -21,8 +33,7 @@ export default function ListPreview({ title, query, emptyText, renderItem, onOpe
           />
         )}
       </SectionTitle>
-      {items ? items.map(renderItem) : <QueryStatus query={query} />}
-      {items?.length === 0 && <AppText variant="detail">{emptyText}</AppText>}
+      <PreviewItems query={query} emptyText={emptyText} renderItem={renderItem} />
     </>
   );
 }

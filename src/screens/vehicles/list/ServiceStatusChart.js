@@ -8,13 +8,14 @@ import { COLOR_TOKENS, SPACING_TOKENS } from '../../../constants/theme';
 import { formatCount } from '../../../utils/textFormats';
 import LegendButton from './LegendButton';
 
-const MAX_RADIUS = 75;
-const RADIUS_TO_WINDOW_WIDTH_RATIO = 0.17;
-const INNER_RADIUS_RATIO = 2 / 3;
+const REGULAR_DONUT_SIZE = { radius: 75, innerRadius: 50 };
+const COMPACT_DONUT_SIZE = { radius: 47, innerRadius: 34 };
+// In a narrower window, the regular size would wrap the longest legend label.
+const MIN_REGULAR_WINDOW_WIDTH = 380;
 
 function Donut({ segments, totalCount }) {
   const { width } = useWindowDimensions();
-  const radius = Math.min(MAX_RADIUS, Math.round(width * RADIUS_TO_WINDOW_WIDTH_RATIO));
+  const donutSize = width < MIN_REGULAR_WINDOW_WIDTH ? COMPACT_DONUT_SIZE : REGULAR_DONUT_SIZE;
 
   function renderTotal() {
     return (
@@ -34,8 +35,7 @@ function Donut({ segments, totalCount }) {
       <PieChart
         donut
         data={segments.map(({ count, color, onPress }) => ({ value: count, color, onPress }))}
-        radius={radius}
-        innerRadius={radius * INNER_RADIUS_RATIO}
+        {...donutSize}
         innerCircleColor={COLOR_TOKENS.card}
         centerLabelComponent={renderTotal}
       />
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING_TOKENS.xs,
     padding: SPACING_TOKENS.sm,
     paddingLeft: SPACING_TOKENS.md,
   },
