@@ -17,6 +17,11 @@
   }
 }
 
+/* The browser's own image drag would cancel a pan gesture. */
+img {
+  -webkit-user-drag: none;
+}
+
 .system-dialog {
   width: 270px;
   padding: 0;

@@ -9,7 +9,8 @@ export default function exportPreview() {
   process.env.TEST_PREVIEW_DIRECTORY = outputDirectory;
 
   runExpoCommand(
-    ['export', 'dev/preview', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    // expo export accepts the project directory only as its last argument.
+    ['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory, 'dev/preview'],
     // Jest sets NODE_ENV to "test", which would select Babel's test configuration.
     { NODE_ENV: 'production' },
   );
