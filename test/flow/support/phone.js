@@ -1,5 +1,5 @@
 import { setImmediate as waitForNextTask } from 'node:timers/promises';
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import { closeAlerts, installAlerts } from './fakes/alerts';
 import { killAppProcess } from './fakes/appProcess';
 import { goOnline, installConnectivity } from './fakes/connectivity';
@@ -36,7 +36,7 @@ export function installFakes() {
 export async function terminateApp() {
   killAppProcess();
   destroySockets();
-  cleanup();
+  await cleanupAsync();
   // Promise callbacks that are already queued can still start timers.
   await waitForNextTask();
   jest.clearAllTimers();
