@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderBottomColor: COLOR_TOKENS.brand,
   },
-  title: { flex: 1, paddingVertical: SPACING_TOKENS.xs },
+  title: { flex: 1, marginVertical: SPACING_TOKENS.xs },
 });

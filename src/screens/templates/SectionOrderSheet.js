@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import AppText from '../../components/AppText';
 import BottomSheet from '../../components/BottomSheet';
@@ -8,7 +7,7 @@ import IconButton from '../../components/IconButton';
 import { SPACING_TOKENS } from '../../constants/theme';
 import useScrollContentStyle from '../../hooks/useScrollContentStyle';
 import { formatCount } from '../../utils/textFormats';
-import draggableListProps from './draggableListProps';
+import DraggableList from './DraggableList';
 import DragHandle from './DragHandle';
 import rowStyles from './rowStyles';
 
@@ -47,11 +46,10 @@ export default function SectionOrderSheet({ sections, onMove, onClose }) {
     <BottomSheet title="Reorder sections" onClose={onClose}>
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.shrinkable}>
-        <DraggableFlatList
-          {...draggableListProps}
+        <DraggableList
           data={sections}
           renderItem={renderSection}
-          onDragEnd={({ from, to }) => onMove(from, to)}
+          onMove={onMove}
           containerStyle={styles.shrinkable}
           contentContainerStyle={styles.listContent}
         />

@@ -6,8 +6,8 @@ import Screen from '../../components/Screen';
 import SubmitButton from '../../components/SubmitButton';
 import useUnsavedChangesGuard from '../../hooks/useUnsavedChangesGuard';
 import { showSuccessToast } from '../../utils/toasts';
+import ChecklistEditor from './ChecklistEditor';
 import ChecklistSheet from './ChecklistSheet';
-import DraggableChecklist from './DraggableChecklist';
 import ItemToolbar from './ItemToolbar';
 import TemplateFields from './TemplateFields';
 import { templateFormSchema } from './templateFormSchema';
@@ -65,7 +65,7 @@ export default function TemplateForm({ title, template }) {
 
   return (
     <Screen title={title} actionBar={actionBar}>
-      <DraggableChecklist
+      <ChecklistEditor
         editor={editor}
         scroll={scroll}
         header={

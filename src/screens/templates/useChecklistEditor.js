@@ -29,6 +29,11 @@ export default function useChecklistEditor({ control, getValues }) {
     [getValues, setSections],
   );
 
+  // A drop arrives from the UI thread, possibly before the latest edit has rendered.
+  function moveRow(fromIndex, toIndex) {
+    setSections(moveItem(getValues('sections'), fromIndex, toIndex));
+  }
+
   function openSheet(nextSheet) {
     setSelectedItemId(null);
     setSheet(nextSheet);
@@ -84,7 +89,7 @@ export default function useChecklistEditor({ control, getValues }) {
     sheet,
     openSheet,
     closeSheet: () => setSheet(null),
-    moveRow: (fromIndex, toIndex) => setSections(moveItem(sections, fromIndex, toIndex)),
+    moveRow,
     setItemRequired,
     requestItemRemoval,
     requestSectionRemoval,

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import { SPACING_TOKENS } from '../../constants/theme';
 import ChecklistIntroduction from './ChecklistIntroduction';
-import draggableListProps from './draggableListProps';
+import DraggableList from './DraggableList';
 import ItemRow from './ItemRow';
 import SectionFooter from './SectionFooter';
 import SectionHeader from './SectionHeader';
@@ -12,7 +11,7 @@ import { SHEET_TYPE } from './sheetTypes';
 
 const INITIAL_ROW_COUNT = 15;
 // In screen heights. A drag re-renders every mounted cell, and the default of 21 mounts them all.
-const RENDER_WINDOW_SIZE = 7;
+const RENDER_WINDOW_SIZE = 5;
 
 function ListFooter({ editor }) {
   const sectionCount = editor.sections.length;
@@ -41,7 +40,7 @@ function ListFooter({ editor }) {
 }
 
 /** editor and scroll come from useChecklistEditor and useChecklistScroll. header scrolls with the list. */
-export default function DraggableChecklist({ editor, scroll, header }) {
+export default function ChecklistEditor({ editor, scroll, header }) {
   function renderRow({ item: row, drag, isActive }) {
     if (row.item) {
       return (
@@ -64,12 +63,11 @@ export default function DraggableChecklist({ editor, scroll, header }) {
   }
 
   return (
-    <DraggableFlatList
-      {...draggableListProps}
+    <DraggableList
       {...scroll.listProps}
       data={editor.rows}
       renderItem={renderRow}
-      onDragEnd={({ from, to }) => editor.moveRow(from, to)}
+      onMove={editor.moveRow}
       ListHeaderComponent={
         <View {...scroll.headerProps}>
           {header}

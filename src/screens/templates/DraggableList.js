@@ -1,0 +1,47 @@
+import { useRef, useState } from 'react';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+
+// At the default of 0, the drag gesture takes every touch and the list does not scroll.
+const ACTIVATION_DISTANCE = 10;
+// onDragEnd waits for this spring to settle, so it is stiffer than the default.
+const DROP_ANIMATION_CONFIG = { stiffness: 400, energyThreshold: 1e-4 };
+
+function getRowId(row) {
+  return row.id;
+}
+
+/**
+ * A DraggableFlatList that calls onMove(fromIndex, toIndex) after a drop.
+ *
+ * The scroll gesture cancels the drag gesture when it activates first, and DraggableFlatList then
+ * keeps the row lifted and the list locked. So a drag disables the scroll gesture, and a scroll
+ * that has begun anyway releases the row.
+ */
+export default function DraggableList({ onMove, onScrollBeginDrag, ...listProps }) {
+  const [isDragging, setIsDragging] = useState(false);
+  const animatedValuesRef = useRef(null);
+
+  return (
+    <DraggableFlatList
+      keyExtractor={getRowId}
+      activationDistance={ACTIVATION_DISTANCE}
+      animationConfig={DROP_ANIMATION_CONFIG}
+      enabled={!isDragging}
+      onAnimValInit={(animatedValues) => {
+        animatedValuesRef.current = animatedValues;
+      }}
+      onDragBegin={() => setIsDragging(true)}
+      onDragEnd={({ from, to }) => {
+        setIsDragging(false);
+        if (from !== to) {
+          onMove(from, to);
+        }
+      }}
+      onScrollBeginDrag={() => {
+        animatedValuesRef.current.isTouchActiveNative.set(false);
+        onScrollBeginDrag?.();
+      }}
+      {...listProps}
+    />
+  );
+}
