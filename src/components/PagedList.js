@@ -2,19 +2,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACING_TOKENS } from '../constants/theme';
 import usePullToRefresh from '../hooks/usePullToRefresh';
 import useScrollContentStyle from '../hooks/useScrollContentStyle';
-import { getErrorMessage } from '../utils/errorMessages';
-import Button from './Button';
 import LoadingIndicator from './LoadingIndicator';
-import Notice from './Notice';
 import QueryStatus from './QueryStatus';
-
-function RetryNotice({ title, error, onRetry }) {
-  return (
-    <Notice severity="warning" title={title} message={getErrorMessage(error)}>
-      <Button label="Try again" variant="outline" onPress={onRetry} />
-    </Notice>
-  );
-}
+import RetryNotice from './RetryNotice';
 
 function NextPageStatus({ query }) {
   if (query.isFetchingNextPage) {

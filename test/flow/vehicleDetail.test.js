@@ -7,7 +7,7 @@ import {
   resolveDefect,
   submitInspection,
 } from '../support/testRecords';
-import { goOffline, pressButton, typeText } from './support';
+import { failRequest, goOffline, interceptRequests, pressButton, typeText } from './support';
 import { setUpFlowApi } from './support/flowApi';
 import { openVehicleDetail, openVehicleList } from './support/vehicleActions';
 
@@ -57,6 +57,14 @@ test('shows the data of the list row while offline', async () => {
   await pressButton('Unit 104');
 
   expect(await screen.findByText('Plate ABC1234')).toBeOnTheScreen();
+});
+
+test('warns that the data may be out of date when the vehicle request fails', async () => {
+  interceptRequests('GET /vehicles/:id', failRequest);
+
+  await openVehicleDetail(adminClient, vehicle);
+
+  expect(await screen.findByText('This may be out of date')).toBeOnTheScreen();
 });
 
 test('opens the inspection list filtered to the vehicle', async () => {

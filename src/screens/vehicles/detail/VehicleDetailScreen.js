@@ -2,6 +2,7 @@ import { DEFECT_STATUS, formatInteger, SERVICE_STATUS } from '@rigwalk/common';
 import { RefreshControl, ScrollView } from 'react-native';
 import Button from '../../../components/Button';
 import QueryStatus from '../../../components/QueryStatus';
+import RetryNotice from '../../../components/RetryNotice';
 import Screen from '../../../components/Screen';
 import { QUERY_KEY } from '../../../constants/queryKeys';
 import useResourceRefresh from '../../../hooks/useResourceRefresh';
@@ -52,6 +53,13 @@ export default function VehicleDetailScreen({ navigation, route }) {
         contentContainerStyle={contentStyle}
         refreshControl={<RefreshControl {...refreshProps} />}
       >
+        {query.isRefetchError && (
+          <RetryNotice
+            title="This may be out of date"
+            error={query.error}
+            onRetry={refreshProps.onRefresh}
+          />
+        )}
         <VehicleSummaryCard vehicle={vehicle} />
         {vehicle.service_status === SERVICE_STATUS.CERTIFICATION_REQUIRED && (
           <DefectSection
