@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import process from 'node:process';
 
@@ -11,11 +11,12 @@ export const EXPO_OFFLINE_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-/** Runs Expo CLI to completion. On failure, it throws an error that has the command's output. */
 export function runExpoCommand(cliArguments, environment) {
-  execFileSync(process.execPath, [EXPO_CLI_PATH, ...cliArguments], {
+  const { status, stderr } = spawnSync(process.execPath, [EXPO_CLI_PATH, ...cliArguments], {
     env: { ...process.env, ...EXPO_OFFLINE_ENVIRONMENT, ...environment },
-    stdio: 'pipe',
     encoding: 'utf8',
   });
+  if (status !== 0) {
+    throw new Error(`expo ${cliArguments.join(' ')} failed:\n${stderr}`);
+  }
 }

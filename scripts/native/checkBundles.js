@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { mkdirSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import process from 'node:process';
@@ -9,6 +10,8 @@ import readJsonFile from '../readJsonFile.js';
 const PLATFORMS = ['android', 'ios'];
 const MAX_BUNDLE_BYTES = 6_000_000;
 const API_URL = 'https://api.rigwalk.invalid';
+// Metro caches modules in TMPDIR with API_URL inlined, and a real build must not reuse them.
+const CACHE_DIRECTORY = path.resolve('node_modules/.cache/check-native');
 const DEVELOPMENT_MODULE_PATTERN =
   /^\/(bench|dev|scripts|test)\/|\/node_modules\/(react-dom|react-native-web)\//;
 const TEST_LOGIN_VALUES = [
@@ -24,8 +27,8 @@ function exportBundles(temporaryDirectory) {
   if (!HAS_HERMES_COMPILER) {
     cliArguments.push('--no-bytecode');
   }
-  // Metro caches modules in TMPDIR with API_URL inlined. A real build must not reuse them.
-  runExpoCommand(cliArguments, { EXPO_PUBLIC_API_URL: API_URL, TMPDIR: temporaryDirectory });
+  mkdirSync(CACHE_DIRECTORY, { recursive: true });
+  runExpoCommand(cliArguments, { EXPO_PUBLIC_API_URL: API_URL, TMPDIR: CACHE_DIRECTORY });
   return outputDirectory;
 }
 
