@@ -4,7 +4,11 @@ import createRecordSender from '../../../src/sync/createRecordSender.js';
 import createRecordStorage from '../../../src/sync/createRecordStorage.js';
 import createSubmissionQueue from '../../../src/sync/createSubmissionQueue.js';
 
-const MEMBER = { id: 'member-1', email: 'dana@example.test', display_name: 'Dana Driver' };
+export const SIMULATED_MEMBER = {
+  id: randomUUID(),
+  email: 'dana@example.test',
+  display_name: 'Dana Driver',
+};
 
 const TEMPLATE = {
   id: 'template-1',
@@ -44,7 +48,11 @@ export default function createSimulatedPhone() {
   /** post is the HTTP client's method. runOperation wraps each storage operation. */
   async function launchApp({ post, runOperation = async (operation) => operation() } = {}) {
     const { storage, fileStore } = createDeviceAdapters({ entries, files, runOperation });
-    const recordStorage = createRecordStorage({ memberId: MEMBER.id, storage, fileStore });
+    const recordStorage = createRecordStorage({
+      memberId: SIMULATED_MEMBER.id,
+      storage,
+      fileStore,
+    });
     const resizePhoto = (sourceUri) => runOperation(() => sourceUri);
     const draftEditor = createDraftEditor({ recordStorage, resizePhoto, createId: randomUUID });
     const recordSender = createRecordSender({
@@ -57,7 +65,7 @@ export default function createSimulatedPhone() {
 
     function startDraft(vehicleId) {
       return draftEditor.startDraft({
-        member: MEMBER,
+        member: SIMULATED_MEMBER,
         vehicle: { id: vehicleId },
         template: TEMPLATE,
         type: 'pre_trip',

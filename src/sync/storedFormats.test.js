@@ -1,0 +1,69 @@
+// Samples of what each format version stores. Never edit one: add a sample for a new version.
+
+import { inspectionSubmissionSchema } from '@rigwalk/common';
+import createSimulatedApi from '../../test/support/simulation/createSimulatedApi';
+import createSimulatedPhone, {
+  SIMULATED_MEMBER,
+} from '../../test/support/simulation/createSimulatedPhone';
+
+const VERSION_1_ITEM_ID = '00000000-0000-4000-8000-000000000004';
+const VERSION_1_PHOTO_FILE_NAME = `photo-${SIMULATED_MEMBER.id}-1.jpg`;
+const VERSION_1_RECORD = {
+  format_version: 1,
+  id: '00000000-0000-4000-8000-000000000001',
+  status: 'queued',
+  member: SIMULATED_MEMBER,
+  vehicle: {
+    id: '00000000-0000-4000-8000-000000000002',
+    unit_number: '104',
+    vehicle_type: 'van',
+    current_mileage: 120000,
+  },
+  template: { id: '00000000-0000-4000-8000-000000000003', version: 1 },
+  type: 'pre_trip',
+  started_at: '2027-01-05T12:00:00.000Z',
+  submitted_at: '2027-01-05T12:05:00.000Z',
+  values: {
+    acknowledged_defect_ids: [],
+    odometer: '120,450',
+    fuel_level: 'Q3',
+    checklist_items: [
+      {
+        id: VERSION_1_ITEM_ID,
+        template_item_id: '00000000-0000-4000-8000-000000000005',
+        section: 'Cab',
+        item_label: 'Horn',
+        required: true,
+        result: 'defect',
+        note: 'No sound',
+        duplicate_of_defect_id: null,
+      },
+    ],
+    additional_items: [],
+    remarks: '',
+    signature_name: 'Dana Driver',
+    signature_confirmed: true,
+  },
+  photos: { [VERSION_1_ITEM_ID]: { file_name: VERSION_1_PHOTO_FILE_NAME, status: 'pending' } },
+  photo_picker_item_id: null,
+  is_report_stored: false,
+  failure_message: null,
+};
+
+test('delivers a queued record of format version 1 with its photo', async () => {
+  const api = createSimulatedApi();
+  const phone = createSimulatedPhone();
+  phone.entries.set(`inspection/${VERSION_1_RECORD.id}`, JSON.stringify(VERSION_1_RECORD));
+  phone.files.set(VERSION_1_PHOTO_FILE_NAME, 'photo content');
+  const { submissionQueue } = await phone.launchApp({ post: api.handlePost });
+
+  submissionQueue.start();
+  await submissionQueue.run();
+  submissionQueue.stop();
+
+  expect(inspectionSubmissionSchema.parse(api.listSubmissions()[0])).toMatchObject({
+    odometer: 120450,
+    item_results: [{ result: 'defect', note: 'No sound', has_photo: true }],
+  });
+  expect(api.listPhotoContents()).toEqual(['photo content']);
+});
