@@ -23,6 +23,7 @@ export default function DraggableList({ onMove, onScrollBeginDrag, ...listProps 
 
   return (
     <DraggableFlatList
+      testID="draggable-list"
       keyExtractor={getRowId}
       activationDistance={ACTIVATION_DISTANCE}
       animationConfig={DROP_ANIMATION_CONFIG}

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 
 const SCROLL_RETRY_DELAY_MS = 350;
-const MAX_SCROLL_ATTEMPT_COUNT = 20;
+const MAX_SCROLL_ATTEMPT_COUNT = 40;
 // The list header ends with the first section's title and errors.
 const VISIBLE_HEADER_HEIGHT = 200;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 75 };
@@ -49,7 +49,10 @@ export default function useChecklistScroll() {
       },
       onScrollBeginDrag: cancelRetry,
       onScrollToIndexFailed: ({ index, averageItemLength }) =>
-        scrollToOffset(headerHeightRef.current + index * averageItemLength),
+        listRef.current.scrollToOffset({
+          offset: headerHeightRef.current + index * averageItemLength,
+          animated: false,
+        }),
     },
   };
 }
