@@ -36,7 +36,7 @@ function waitUntilListening(childProcess) {
   });
 }
 
-/** Returns `{ url, databaseUrl, stop }`. stop(signal) resolves to the exit code of the process. */
+/** Returns `{ url, pid, databaseUrl, stop }`. stop(signal) resolves to the exit code. */
 export async function startServerProcess(databaseUrl, environment = {}) {
   const port = await findFreePort();
   const childProcess = spawn(process.execPath, ['server/server.js'], {
@@ -48,6 +48,7 @@ export async function startServerProcess(databaseUrl, environment = {}) {
 
   return {
     url: `${environment.TLS_CERT_FILE ? 'https' : 'http'}://${HOST}:${port}`,
+    pid: childProcess.pid,
     databaseUrl,
     async stop(signal = 'SIGKILL') {
       childProcess.kill(signal);
