@@ -1,5 +1,6 @@
 import { createTestOrganization } from '../support/testClients.js';
 import { createTestTemplate, getResource } from '../support/testRecords.js';
+import { getButton, signIn } from './support/pageActions.js';
 import { setUpTestBrowser } from './support/testBrowser.js';
 
 const POINTER_STEP_COUNT = 10;
@@ -10,15 +11,11 @@ let adminClient;
 let template;
 let page;
 
-function getButton(name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 /** Drags the handle named sourceName to the position of the handle named targetName. */
 async function dragHandle(sourceName, targetName) {
-  const sourceHandle = getButton(sourceName);
+  const sourceHandle = getButton(page, sourceName);
   await sourceHandle.hover();
-  const { x, y, width, height } = await getButton(targetName).boundingBox();
+  const { x, y, width, height } = await getButton(page, targetName).boundingBox();
   await page.mouse.down();
   await sourceHandle.and(page.locator('[aria-busy=true]')).waitFor();
   await page.mouse.move(x + width / 2, y + height / 2, { steps: POINTER_STEP_COUNT });
@@ -28,7 +25,7 @@ async function dragHandle(sourceName, targetName) {
 
 /** Saves the template and returns its stored items as "section/label". */
 async function saveItemOrder() {
-  await getButton('Save').click();
+  await getButton(page, 'Save').click();
   await page.getByText('Template saved').waitFor();
   const { items } = await getResource(adminClient, `/templates/${template.id}`);
   return items.map(({ section, label }) => `${section}/${label}`);
@@ -44,13 +41,11 @@ beforeEach(async () => {
     ],
   });
   page = await openDevice();
-  await page.getByLabel('E-mail').fill(adminClient.credentials.email);
-  await page.getByLabel('Password', { exact: true }).fill(adminClient.credentials.password);
-  await getButton('Sign in').click();
-  await getButton('Open menu').click();
-  await getButton('Templates').click();
-  await getButton(`Edit ${template.name}`).click();
-  await getButton('Add section').scrollIntoViewIfNeeded();
+  await signIn(page, adminClient.credentials);
+  await getButton(page, 'Open menu').click();
+  await getButton(page, 'Templates').click();
+  await getButton(page, `Edit ${template.name}`).click();
+  await getButton(page, 'Add section').scrollIntoViewIfNeeded();
 });
 
 test('saves the order of an item dragged within its section', async () => {
@@ -66,10 +61,10 @@ test('saves the section of an item dragged into another section', async () => {
 });
 
 test('saves the order of a dragged section, with its items', async () => {
-  await getButton('Reorder sections').click();
+  await getButton(page, 'Reorder sections').click();
 
   await dragHandle('Drag section Cab', 'Drag section Body');
-  await getButton('Done').click();
+  await getButton(page, 'Done').click();
 
   expect(await saveItemOrder()).toEqual(['Body/Doors', 'Cab/Horn', 'Cab/Mirrors']);
 });

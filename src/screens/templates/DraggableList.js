@@ -1,10 +1,14 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
 // At the default of 0, the drag gesture takes every touch and the list does not scroll.
 const ACTIVATION_DISTANCE = 10;
 // onDragEnd waits for this spring to settle, so it is stiffer than the default.
 const DROP_ANIMATION_CONFIG = { stiffness: 400, energyThreshold: 1e-4 };
+const AUTOSCROLL_THRESHOLD = 30;
+// The first frame of a drag uses the scroll offset of the previous drag. That puts the row at an
+// edge of the list, where it would start an autoscroll.
+const AUTOSCROLL_DELAY_MS = 200;
 
 function getRowId(row) {
   return row.id;
@@ -19,7 +23,13 @@ function getRowId(row) {
  */
 export default function DraggableList({ onMove, onScrollBeginDrag, ...listProps }) {
   const [isDragging, setIsDragging] = useState(false);
+  const [canAutoscroll, setCanAutoscroll] = useState(false);
   const animatedValuesRef = useRef(null);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setCanAutoscroll(isDragging), AUTOSCROLL_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isDragging]);
 
   return (
     <DraggableFlatList
@@ -27,6 +37,7 @@ export default function DraggableList({ onMove, onScrollBeginDrag, ...listProps 
       keyExtractor={getRowId}
       activationDistance={ACTIVATION_DISTANCE}
       animationConfig={DROP_ANIMATION_CONFIG}
+      autoscrollThreshold={canAutoscroll ? AUTOSCROLL_THRESHOLD : -Infinity}
       enabled={!isDragging}
       onAnimValInit={(animatedValues) => {
         animatedValuesRef.current = animatedValues;
@@ -34,6 +45,7 @@ export default function DraggableList({ onMove, onScrollBeginDrag, ...listProps 
       onDragBegin={() => setIsDragging(true)}
       onDragEnd={({ from, to }) => {
         setIsDragging(false);
+        setCanAutoscroll(false);
         if (from !== to) {
           onMove(from, to);
         }
