@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import App from '../../App';
 import createBrowserAdapters from './adapters/createBrowserAdapters';
+import emulateListLayout from './emulateListLayout';
 import installPolyfills from './installPolyfills';
 import './preview.css';
 
@@ -10,6 +11,7 @@ const apiPort =
 const apiUrl = `http://${location.hostname}:${apiPort}`;
 
 installPolyfills();
+emulateListLayout();
 
 createBrowserAdapters().then((platformAdapters) => {
   registerRootComponent(() => <App platformAdapters={platformAdapters} apiUrl={apiUrl} />);
