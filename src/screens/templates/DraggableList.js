@@ -1,14 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import { useSharedValue } from 'react-native-reanimated';
 
 // At the default of 0, the drag gesture takes every touch and the list does not scroll.
 const ACTIVATION_DISTANCE = 10;
 // onDragEnd waits for this spring to settle, so it is stiffer than the default.
 const DROP_ANIMATION_CONFIG = { stiffness: 400, energyThreshold: 1e-4 };
-const AUTOSCROLL_THRESHOLD = 30;
-// The first frame of a drag uses the scroll offset of the previous drag. That puts the row at an
-// edge of the list, where it would start an autoscroll.
-const AUTOSCROLL_DELAY_MS = 200;
 
 function getRowId(row) {
   return row.id;
@@ -23,13 +20,15 @@ function getRowId(row) {
  */
 export default function DraggableList({ onMove, onScrollBeginDrag, ...listProps }) {
   const [isDragging, setIsDragging] = useState(false);
-  const [canAutoscroll, setCanAutoscroll] = useState(false);
   const animatedValuesRef = useRef(null);
+  const scrollCorrection = useSharedValue(0);
 
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setCanAutoscroll(isDragging), AUTOSCROLL_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isDragging]);
+  function beginDrag() {
+    // In its first frame, a drag counts all scrolling since the previous drag as movement, which
+    // starts an autoscroll. The list adds the change of outerScrollOffset, so this cancels it.
+    scrollCorrection.set(-animatedValuesRef.current.scrollOffset.get());
+    setIsDragging(true);
+  }
 
   return (
     <DraggableFlatList
@@ -37,15 +36,14 @@ export default function DraggableList({ onMove, onScrollBeginDrag, ...listProps 
       keyExtractor={getRowId}
       activationDistance={ACTIVATION_DISTANCE}
       animationConfig={DROP_ANIMATION_CONFIG}
-      autoscrollThreshold={canAutoscroll ? AUTOSCROLL_THRESHOLD : -Infinity}
+      outerScrollOffset={scrollCorrection}
       enabled={!isDragging}
       onAnimValInit={(animatedValues) => {
         animatedValuesRef.current = animatedValues;
       }}
-      onDragBegin={() => setIsDragging(true)}
+      onDragBegin={beginDrag}
       onDragEnd={({ from, to }) => {
         setIsDragging(false);
-        setCanAutoscroll(false);
         if (from !== to) {
           onMove(from, to);
         }
