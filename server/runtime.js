@@ -2,9 +2,11 @@ import { createSecretKey } from 'node:crypto';
 import createApp from './app.js';
 import createUpgradeHandler from './createUpgradeHandler.js';
 import { createPool } from './models/database.js';
+import { findSessionContexts } from './models/sessionModel.js';
 import feedRoutes from './routes/feedRoutes.js';
 import routes from './routes/index.js';
 import serializeError from './serializeError.js';
+import batchCalls from './services/batchCalls.js';
 import startFeed from './services/feed.js';
 import startPurge from './services/purge.js';
 import createRateLimiter from './services/rateLimiter.js';
@@ -33,7 +35,17 @@ export default async function startRuntime(config, parentLogger) {
   const rateLimiter = createRateLimiter({ pool, secretKey });
   const feed = await startFeed({ databaseUrl, pool, logger });
   const purge = startPurge({ pool, logger });
-  const locals = { pool, exportPool, feed, purge, rateLimiter, secretKey, logger };
+  const findSessionContext = batchCalls((sessionIds) => findSessionContexts(pool, { sessionIds }));
+  const locals = {
+    pool,
+    exportPool,
+    feed,
+    findSessionContext,
+    purge,
+    rateLimiter,
+    secretKey,
+    logger,
+  };
 
   return {
     app: createApp({ config, locals, routes }),

@@ -1,5 +1,4 @@
 import ApiError from '../ApiError.js';
-import { findSessionContext } from '../models/sessionModel.js';
 import { createSessionEndedError, requireActiveMember } from '../services/sessions.js';
 import { verifyAccessToken } from '../services/tokens.js';
 
@@ -18,10 +17,10 @@ function getBearerToken(request) {
  * database on every request, so a sign-out, deactivation or role change applies at once.
  */
 export default async function authenticateRequest(request, response, next) {
-  const { pool, secretKey } = request.app.locals;
+  const { findSessionContext, secretKey } = request.app.locals;
   const accessToken = verifyAccessToken(secretKey, getBearerToken(request));
 
-  const context = await findSessionContext(pool, { sessionId: accessToken.sessionId });
+  const context = await findSessionContext(accessToken.sessionId);
   if (!context) {
     throw createSessionEndedError();
   }

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { createValidationError } from '../ApiError.js';
 
 const MAX_FIELD_ERROR_COUNT = 250;
@@ -17,7 +18,10 @@ function parseRequestPart(partName, schema, value) {
 
 /** schemas has any of params, query and body. The parsed values are set on request.validated. */
 export default function validateRequest(schemas) {
-  const schemaEntries = Object.entries(schemas);
+  const schemaEntries = Object.entries(schemas).map(([partName, schema]) => [
+    partName,
+    z.compile(schema),
+  ]);
 
   return (request, response, next) => {
     request.validated = {};

@@ -4,16 +4,20 @@ const FEED_CHANNEL = 'feed';
 
 export const NOTIFICATION_TYPE = Object.freeze({ EVENT: 'event', ACCESS_CHANGE: 'access_change' });
 
-async function sendNotification(database, notification) {
+async function sendNotifications(database, notifications) {
   await database.query({
-    name: 'send-feed-notification',
-    text: 'SELECT pg_notify($1, $2)',
-    values: [FEED_CHANNEL, JSON.stringify(notification)],
+    name: 'send-feed-notifications',
+    text: 'SELECT pg_notify($1, payload::text) FROM json_array_elements($2) AS payload',
+    values: [FEED_CHANNEL, JSON.stringify(notifications)],
   });
 }
 
-export function notifyFeedEvent(database, { orgId, event }) {
-  return sendNotification(database, { type: NOTIFICATION_TYPE.EVENT, orgId, event });
+/** feedEvents is `[{ orgId, event }]`. */
+export function notifyFeedEvents(database, feedEvents) {
+  return sendNotifications(
+    database,
+    feedEvents.map((feedEvent) => ({ type: NOTIFICATION_TYPE.EVENT, ...feedEvent })),
+  );
 }
 
 /**
@@ -21,7 +25,7 @@ export function notifyFeedEvent(database, { orgId, event }) {
  * Call it in the transaction that removes the access: PostgreSQL delivers it on commit.
  */
 export function notifyAccessChange(database, { orgId }) {
-  return sendNotification(database, { type: NOTIFICATION_TYPE.ACCESS_CHANGE, orgId });
+  return sendNotifications(database, [{ type: NOTIFICATION_TYPE.ACCESS_CHANGE, orgId }]);
 }
 
 /** client must be a dedicated connection, not a pool. */

@@ -30,23 +30,32 @@ export async function extendSession(database, { refreshTokenHash }) {
   return rows[0];
 }
 
-/** Returns `{ member, organization }` for an unexpired session. */
-export async function findSessionContext(database, { sessionId }) {
+/** Returns `{ member, organization }` for each of sessionIds, or null for an ended session. */
+export async function findSessionContexts(database, { sessionIds }) {
   const { rows } = await database.query({
-    name: 'find-session-context',
+    name: 'find-session-contexts',
     text: `
-      SELECT members.id, org_id, user_id, role, display_name, active, name, time_zone, usdot_number
-      FROM sessions
-      JOIN members ON members.id = sessions.member_id
-      JOIN organizations ON organizations.id = members.org_id
-      WHERE sessions.id = $1 AND expires_at > now() AND deleted_at IS NULL`,
-    values: [sessionId],
+      SELECT (
+        SELECT json_build_object(
+          'member', json_build_object(
+            'id', members.id, 'org_id', org_id, 'user_id', user_id, 'role', role,
+            'display_name', display_name, 'active', active
+          ),
+          'organization', json_build_object(
+            'id', org_id, 'name', name, 'time_zone', time_zone, 'usdot_number', usdot_number
+          )
+        )
+        FROM sessions
+        JOIN members ON members.id = sessions.member_id
+        JOIN organizations ON organizations.id = members.org_id
+        WHERE sessions.id = session_id::uuid AND expires_at > now() AND deleted_at IS NULL
+      ) AS context
+      FROM json_array_elements_text($1) WITH ORDINALITY AS requested (session_id, position)
+      ORDER BY position`,
+    // With an array parameter, PostgreSQL would plan the statement again for each call.
+    values: [JSON.stringify(sessionIds)],
   });
-  if (rows.length === 0) {
-    return undefined;
-  }
-  const { name, time_zone, usdot_number, ...member } = rows[0];
-  return { member, organization: { id: member.org_id, name, time_zone, usdot_number } };
+  return rows.map((row) => row.context);
 }
 
 /** Returns the set of those sessionIds that belong to an active administrator. */

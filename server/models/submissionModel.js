@@ -113,12 +113,16 @@ const INSERT_SUBMISSION = `
       updated_at = now()
     FROM inspection
     WHERE vehicles.id = inspection.vehicle_id
+  ),
+  stored_record AS (
+    SELECT ${INSPECTION_RECORD_COLUMNS},
+      ${selectJsonArray('SELECT * FROM new_photos')} AS photos,
+      ${selectJsonArray('SELECT * FROM reported_defects')} AS defect_histories,
+      ${selectAcknowledgedDefects('acknowledged_defects')} AS acknowledged_defects
+    FROM inspection
   )
-  SELECT ${INSPECTION_RECORD_COLUMNS},
-    ${selectJsonArray('SELECT * FROM new_photos')} AS photos,
-    ${selectJsonArray('SELECT * FROM reported_defects')} AS defect_histories,
-    ${selectAcknowledgedDefects('acknowledged_defects')} AS acknowledged_defects
-  FROM inspection`;
+  -- pg parses one JSON value faster than this many columns.
+  SELECT to_json(stored_record) AS record FROM stored_record`;
 
 /**
  * Stores a signed report and returns its record. itemResults are the submission's item_results
@@ -151,5 +155,5 @@ export async function insertSubmission(database, { driver, submission, itemResul
       ACKNOWLEDGMENT_STATEMENT,
     ],
   });
-  return rows[0] && createInspectionRecord({ ...rows[0], item_results: itemResults });
+  return rows[0] && createInspectionRecord({ ...rows[0].record, item_results: itemResults });
 }

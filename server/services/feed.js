@@ -1,7 +1,8 @@
 import { WebSocketServer } from 'ws';
 import ApiError from '../ApiError.js';
-import { NOTIFICATION_TYPE, notifyFeedEvent } from '../models/feedModel.js';
+import { NOTIFICATION_TYPE, notifyFeedEvents } from '../models/feedModel.js';
 import { findAdminSessionIds } from '../models/sessionModel.js';
+import batchCalls from './batchCalls.js';
 import createFeedListener from './feedListener.js';
 import {
   CLOSE_REASON,
@@ -64,6 +65,11 @@ export default async function startFeed({ databaseUrl, pool, logger }) {
   });
   await listener.start();
 
+  const notifyFeedEvent = batchCalls(async (feedEvents) => {
+    await notifyFeedEvents(pool, feedEvents);
+    return feedEvents;
+  });
+
   const pingTimer = setInterval(() => {
     listener.checkConnection();
     pingSubscribers(registry.listAll());
@@ -71,7 +77,7 @@ export default async function startFeed({ databaseUrl, pool, logger }) {
 
   return {
     /** Call it after the commit: NOTIFY inside a transaction serializes all commits. */
-    publishEvent: (orgId, event) => notifyFeedEvent(pool, { orgId, event }),
+    publishEvent: (orgId, event) => notifyFeedEvent({ orgId, event }),
 
     /** Completes the WebSocket handshake of an authorized upgrade request. */
     acceptUpgrade(request, { head, orgId, accessToken }) {
