@@ -26,7 +26,8 @@ function escapeFormula(column) {
     THEN '''' || ${column} ELSE ${column} END`;
 }
 
-// The subquery formats the cells of an inspection once, not once for each of its results.
+// The subquery formats the cells of an inspection and finds its photos and resolved defects once,
+// not once for each of its results.
 function buildCsvQuery(filter) {
   return `
     SELECT id_text AS inspection_id, submitted_at_text AS submitted_at, type, vehicle_unit, vin,
@@ -35,11 +36,7 @@ function buildCsvQuery(filter) {
       ${escapeFormula('item_label')} AS item,
       result,
       ${escapeFormula('note')} AS note,
-      CASE WHEN result = 'defect' AND (
-        SELECT status <> 'open'
-        FROM defect_occurrences JOIN defects ON defects.id = defect_id
-        WHERE item_result_id = item_results.id
-      ) THEN 'true' ELSE 'false' END AS resolved,
+      CASE WHEN item_results.id = ANY (resolved_ids) THEN 'true' ELSE 'false' END AS resolved,
       photo_keys ->> position::text AS photo_reference
     FROM (
       SELECT id, submitted_at, id::text AS id_text,
@@ -48,9 +45,16 @@ function buildCsvQuery(filter) {
         ${escapeFormula('driver_name')} AS driver, odometer::text, fuel_level AS fuel,
         CASE WHEN photo_key IS NOT NULL THEN (
           SELECT jsonb_object_agg(position, key) FROM photos WHERE inspection_id = inspections.id
-        ) END AS photo_keys
+        ) END AS photo_keys,
+        array_agg(item_result_id) AS resolved_ids
       FROM inspections
+        LEFT JOIN (
+          SELECT item_result_id, defect_occurrences.inspection_id
+          FROM defect_occurrences JOIN defects ON defects.id = defect_id
+          WHERE status <> 'open'
+        ) AS resolved_results ON resolved_results.inspection_id = inspections.id
       WHERE ${buildFilterCondition(filter)}
+      GROUP BY id
       ORDER BY submitted_at, id
     ) AS inspection
       JOIN item_results ON item_results.inspection_id = inspection.id

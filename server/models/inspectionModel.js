@@ -15,38 +15,42 @@ export const INSPECTION_LIST_COLUMNS = `
   format_timestamp(received_at) AS received_at,
   status, reviewed_by, defect_count, unit_number, vehicle_type, driver_name, photo_key`;
 
+const MATCHES_FILTERS = `
+  org_id = $1
+  AND ($2::text IS NULL OR status = $2)
+  AND ($3::uuid IS NULL OR vehicle_id = $3)
+  AND ($4::uuid IS NULL OR driver_member_id = $4)
+  AND ($5::timestamptz IS NULL OR (submitted_at >= $5 AND received_at >= $5))
+  AND ($6::timestamptz IS NULL OR submitted_at < $6)
+  AND ($7::timestamptz IS NULL OR (received_at, id) < ($7, $8))
+  AND ($10::uuid[] IS NULL OR id = ANY ($10))`;
+
+// Unqualified, received_at would name the formatted output column, which has no index.
+const PAGE_ORDER_AND_LIMIT = 'ORDER BY inspections.received_at DESC, id DESC LIMIT $9';
+
+const SELECT_PAGE = `
+  SELECT ${INSPECTION_LIST_COLUMNS} FROM inspections
+  WHERE ${MATCHES_FILTERS}
+  ${PAGE_ORDER_AND_LIMIT}`;
+
 // The date range applies to submitted_at and the order to received_at, which is never earlier.
 // Most reports arrive promptly, so the first branch starts its index scan just after the end of
 // the range, however many newer rows exist. The second branch adds the late uploads.
-const SELECT_INSPECTION_PAGE = `
-  WITH matching_inspections AS NOT MATERIALIZED (
-    SELECT * FROM inspections
-    WHERE org_id = $1
-      AND ($2::text IS NULL OR status = $2)
-      AND ($3::uuid IS NULL OR vehicle_id = $3)
-      AND ($4::uuid IS NULL OR driver_member_id = $4)
-      AND ($5::timestamptz IS NULL OR (submitted_at >= $5 AND received_at >= $5))
-      AND ($6::timestamptz IS NULL OR submitted_at < $6)
-      AND ($7::timestamptz IS NULL OR (received_at, id) < ($7, $8))
-      AND ($10::uuid[] IS NULL OR id = ANY ($10))
-  )
+const SELECT_PAGE_BEFORE_END_TIME = `
   SELECT ${INSPECTION_LIST_COLUMNS}
   FROM (
     (
-      SELECT * FROM matching_inspections
-      WHERE $6 IS NULL OR received_at < $6 + ${LATE_UPLOAD_DELAY}
-      ORDER BY received_at DESC, id DESC
-      LIMIT $9
+      SELECT * FROM inspections
+      WHERE ${MATCHES_FILTERS} AND received_at < $6 + ${LATE_UPLOAD_DELAY}
+      ${PAGE_ORDER_AND_LIMIT}
     ) UNION ALL (
-      SELECT * FROM matching_inspections
-      WHERE received_at >= $6 + ${LATE_UPLOAD_DELAY}
+      SELECT * FROM inspections
+      WHERE ${MATCHES_FILTERS} AND received_at >= $6 + ${LATE_UPLOAD_DELAY}
         AND received_at - submitted_at > ${LATE_UPLOAD_DELAY}
-      ORDER BY received_at DESC, id DESC
-      LIMIT $9
+      ${PAGE_ORDER_AND_LIMIT}
     )
-  ) AS page
-  ORDER BY page.received_at DESC, page.id DESC
-  LIMIT $9`;
+  ) AS inspections
+  ${PAGE_ORDER_AND_LIMIT}`;
 
 export async function findInspectionPage(
   database,
@@ -54,7 +58,7 @@ export async function findInspectionPage(
 ) {
   const [cursorTime, cursorId] = decodeCursor(cursor, timestampSortKeySchema);
   const { startTime, endTime } = getSubmittedAtBounds({ from, to, timeZone });
-  const { rows } = await database.query(SELECT_INSPECTION_PAGE, [
+  const { rows } = await database.query(endTime ? SELECT_PAGE_BEFORE_END_TIME : SELECT_PAGE, [
     orgId,
     status,
     vehicle,

@@ -42,10 +42,8 @@ const SELECT_INSPECTION_RECORDS = `
       SELECT ${PHOTO_COLUMNS} FROM photos WHERE inspection_id = inspection.id`)} AS photos,
     ${selectJsonArray(`
       SELECT item_result_id, ${DEFECT_HISTORY_COLUMNS}
-      FROM item_results
-        JOIN defect_occurrences ON defect_occurrences.item_result_id = item_results.id
-        JOIN defects ON defects.id = defect_occurrences.defect_id
-      WHERE item_results.inspection_id = inspection.id AND result = 'defect'`)} AS defect_histories,
+      FROM defect_occurrences JOIN defects ON defects.id = defect_occurrences.defect_id
+      WHERE defect_occurrences.inspection_id = inspection.id`)} AS defect_histories,
     ${selectAcknowledgedDefects('defects')} AS acknowledged_defects
   FROM inspections AS inspection`;
 
