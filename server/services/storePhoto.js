@@ -1,8 +1,8 @@
 import { MAX_PHOTO_PIXEL_COUNT } from '@rigwalk/common';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
 import ApiError, { createNotFoundError } from '../ApiError.js';
 import { storePhotoBytes } from '../models/photoModel.js';
+import openImage from './openImage.js';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const THUMBNAIL_LONG_EDGE_PIXELS = 320;
@@ -11,9 +11,6 @@ const THUMBNAIL_LONG_EDGE_PIXELS = 320;
 // and database connections for other requests.
 const MAX_CONCURRENT_PHOTO_COUNT = 2;
 const limitConcurrency = pLimit(MAX_CONCURRENT_PHOTO_COUNT);
-
-// No image is processed twice, so libvips's operation cache would only retain memory.
-sharp.cache(false);
 
 function createInvalidJpegError(reason) {
   return new ApiError(415, 'unsupported_media_type', `photo does not decode as JPEG: ${reason}`, {
@@ -32,7 +29,7 @@ async function createThumbnail(imageBytes) {
     throw createInvalidJpegError('the file signature is missing');
   }
 
-  const image = sharp(imageBytes, { autoOrient: true, limitInputPixels: false });
+  const image = openImage(imageBytes, { limitInputPixels: false });
   const { width, height } = await image.metadata().catch(throwDecodingError);
   if (width * height > MAX_PHOTO_PIXEL_COUNT) {
     throw new ApiError(

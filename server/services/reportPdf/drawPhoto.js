@@ -1,5 +1,5 @@
 import { PHOTO_STATUS } from '@rigwalk/common';
-import sharp from 'sharp';
+import openImage from '../openImage.js';
 import { drawParagraph, reserveHeight } from './pdfLayout.js';
 import { GAPS, TEXT_STYLES } from './pdfTheme.js';
 
@@ -17,7 +17,7 @@ const MISSING_PHOTO_TEXTS = {
 };
 
 function downscalePhoto(imageBytes) {
-  return sharp(imageBytes, { autoOrient: true })
+  return openImage(imageBytes)
     .resize(MAX_PHOTO_WIDTH * PIXELS_PER_POINT, MAX_PHOTO_HEIGHT * PIXELS_PER_POINT, {
       fit: 'inside',
     })

@@ -8,6 +8,9 @@ const HEADER_SEARCH_ROW_COUNT = 50;
 const HEADER_SEARCH_CHARACTER_COUNT = 32_768;
 // Empty rows do not count toward MAX_IMPORT_ROW_COUNT, so they need a bound of their own.
 const MAX_PARSED_ROW_COUNT = 3 * MAX_IMPORT_ROW_COUNT;
+// Checked before parsing, because one line can hold millions of cells.
+const MAX_LINE_LENGTH = 100_000;
+const OVERLONG_LINE_PATTERN = new RegExp(`^.{${MAX_LINE_LENGTH + 1}}`, 'm');
 // The first four bytes of a ZIP archive (.xlsx, .ods, .numbers) and of an .xls file.
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 const SAVE_AS_CSV_HINT =
@@ -70,9 +73,15 @@ function findHeader(text) {
  * and each row are `{ rowNumber, cells }`, numbered as a spreadsheet numbers them.
  */
 export default function readImportTable(fileBytes) {
-  const text = decodeFile(fileBytes).replace(/\r\n?/g, '\n');
+  // With millions of lines, split and join are several times faster than replace.
+  const text = decodeFile(fileBytes).split(/\r\n?/).join('\n');
   if (!hasLetterOrDigit(text)) {
     throw createFileError('This file is empty. Choose the file that lists your vehicles.');
+  }
+  if (OVERLONG_LINE_PATTERN.test(text)) {
+    throw createFileError(
+      `This file has a row of more than ${formatInteger(MAX_LINE_LENGTH)} characters. Put each vehicle on its own row.`,
+    );
   }
 
   const header = findHeader(text);

@@ -56,6 +56,7 @@ test.each([
   ['a header without rows', 'Unit,Make\n', /no vehicles/],
   ['an unclosed quote', 'Unit,Make\n101,Ford\n102,"Ram\n103,GMC\n', /Row 3 .*quotation mark/],
   ['text after a closing quote', 'Unit,Make\n101,"Big" Red\n102,"Ram"\n', /Row 2 .*quotation mark/],
+  ['a row of 100,001 characters', `Unit\n1${','.repeat(100_000)}`, /100,000 characters/],
   ['one row over the limit', `Unit\n${'1\n'.repeat(MAX_IMPORT_ROW_COUNT + 1)}`, /20,000 rows/],
   ['a row that follows 100,000 empty rows', `Unit\n${'\n'.repeat(100_000)}101\n`, /20,000 rows/],
 ])('rejects %s and names the cause', (description, content, expectedPattern) => {
