@@ -14,9 +14,10 @@ async function sendNotifications(database, notifications) {
 
 /** feedEvents is `[{ orgId, event }]`. */
 export function notifyFeedEvents(database, feedEvents) {
+  // index keeps the payloads distinct: PostgreSQL merges equal ones within a transaction.
   return sendNotifications(
     database,
-    feedEvents.map((feedEvent) => ({ type: NOTIFICATION_TYPE.EVENT, ...feedEvent })),
+    feedEvents.map((feedEvent, index) => ({ type: NOTIFICATION_TYPE.EVENT, index, ...feedEvent })),
   );
 }
 
