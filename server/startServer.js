@@ -1,6 +1,5 @@
 import { once } from 'node:events';
-import http from 'node:http';
-import https from 'node:https';
+import createHttpServer from './createHttpServer.js';
 import startRuntime from './runtime.js';
 
 // Longer than the 60 seconds of common proxies, which otherwise reuse a connection as it closes.
@@ -30,9 +29,9 @@ export default async function startServer(config, logger) {
   const { host, port, tlsOptions } = config;
   const runtime = await startRuntime(config, logger);
 
-  const httpServer = tlsOptions ? https.createServer(tlsOptions) : http.createServer();
+  const httpServer = createHttpServer(runtime.app, tlsOptions);
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  httpServer.on('request', runtime.app).on('upgrade', runtime.handleUpgrade);
+  httpServer.on('upgrade', runtime.handleUpgrade);
   try {
     await once(httpServer.listen(port, host), 'listening');
   } catch (error) {

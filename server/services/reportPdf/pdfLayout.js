@@ -62,13 +62,11 @@ function measureLines(pdf, columns) {
     const width = column === columns.at(-1) ? outerWidth : outerWidth - COLUMN_GAP;
     let top = 0;
     for (const line of column.lines) {
+      const { style, isUnderlined } = line;
       const text = line.text.normalize().replace(/\s+/g, ' ');
-      const height = pdf
-        .font(line.style.font)
-        .fontSize(line.style.size)
-        .heightOfString(text, { width });
+      const height = pdf.font(style.font).fontSize(style.size).heightOfString(text, { width });
       const bottom = top + height + GAPS.line;
-      measuredLines.push({ ...line, text, x, width, align: column.align, top, bottom });
+      measuredLines.push({ text, style, isUnderlined, x, width, align: column.align, top, bottom });
       top = line.isUnderlined ? bottom + GAPS.row : bottom;
     }
     x += outerWidth;
