@@ -148,3 +148,16 @@ describe('POST /auth/logout', () => {
     expect((await secondClient.get('/me')).status).toBe(200);
   });
 });
+
+test('gives each of many concurrent requests the member of its own session', async () => {
+  const otherClient = await createTestOrganization(api);
+  const signedOutClient = await createSecondSession(adminClient);
+  await signedOutClient.post('/auth/logout').expect(204);
+  const clients = Array(10).fill([otherClient, signedOutClient, adminClient]).flat();
+
+  const responses = await Promise.all(clients.map((client) => client.get('/me')));
+
+  expect(responses.map((response) => response.body.member?.id)).toEqual(
+    clients.map((client) => (client === signedOutClient ? undefined : client.session.member.id)),
+  );
+});
