@@ -4,12 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLOR_TOKENS, RADIUS_TOKENS, SHADOW_TOKENS, SPACING_TOKENS } from '../constants/theme';
 
 /** The fixed bar at the bottom of a screen. It stays above the keyboard. */
-export default function ActionBar({ children }) {
+export default function ActionBar({ onLayout, children }) {
   const insets = useSafeAreaInsets();
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <View style={[styles.bar, { paddingBottom: SPACING_TOKENS.md + insets.bottom }]}>
+      <View
+        onLayout={onLayout}
+        style={[styles.bar, { paddingBottom: SPACING_TOKENS.md + insets.bottom }]}
+      >
         {children}
       </View>
     </KeyboardStickyView>

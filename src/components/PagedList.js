@@ -62,6 +62,7 @@ export default function PagedList({
       onEndReached={loadNextPage}
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       {...refreshProps}
       {...flatListProps}
     />

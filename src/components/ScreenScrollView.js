@@ -1,15 +1,21 @@
+import { useContext } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import ActionBarHeightContext from '../context/ActionBarHeightContext';
 import useScrollContentStyle from '../hooks/useScrollContentStyle';
 
-// Room between the keyboard and the focused field, for the action bar and the field's error.
-const KEYBOARD_BOTTOM_OFFSET = 150;
+// The space below the caret for the field's padding and error.
+const CARET_BOTTOM_MARGIN = 44;
 
+/** Keeps the focused field above the keyboard and the action bar. */
 export default function ScreenScrollView(scrollViewProps) {
+  const actionBarHeight = useContext(ActionBarHeightContext);
   const contentStyle = useScrollContentStyle();
 
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_BOTTOM_OFFSET}
+      bottomOffset={actionBarHeight + CARET_BOTTOM_MARGIN}
+      // By default, a closing keyboard restores the earlier offset, even after the user scrolled.
+      disableScrollOnKeyboardHide
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
       {...scrollViewProps}

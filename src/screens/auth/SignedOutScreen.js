@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ScreenScrollView from '../../components/ScreenScrollView';
 import { COLOR_TOKENS, RADIUS_TOKENS, SPACING_TOKENS } from '../../constants/theme';
 import useScrollContentStyle from '../../hooks/useScrollContentStyle';
 
-// Room between the keyboard and the focused field, for the field's error and the submit button.
+// The space between the caret and the keyboard, for the field's error and the submit button.
 const KEYBOARD_BOTTOM_OFFSET = 130;
 
 /** The frame of every signed-out screen: a centered card on a dark backdrop. */
@@ -14,13 +14,12 @@ export default function SignedOutScreen({ children }) {
 
   return (
     <View style={[styles.backdrop, { paddingTop: insets.top }]}>
-      <KeyboardAwareScrollView
+      <ScreenScrollView
         bottomOffset={KEYBOARD_BOTTOM_OFFSET}
         contentContainerStyle={[contentStyle, styles.content]}
-        keyboardShouldPersistTaps="handled"
       >
         <View style={styles.card}>{children}</View>
-      </KeyboardAwareScrollView>
+      </ScreenScrollView>
     </View>
   );
 }
