@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
 import App from './App';
 import { parseApiUrl } from './src/config/apiUrl';
 import nativeAdapters from './src/platform/nativeAdapters';
@@ -9,4 +10,6 @@ function NativeApp() {
   return <App platformAdapters={nativeAdapters} apiUrl={apiUrl} />;
 }
 
+// The app renders nothing until the stored session and drafts have loaded.
+SplashScreen.preventAutoHideAsync();
 registerRootComponent(NativeApp);

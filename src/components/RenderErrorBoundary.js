@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLOR_TOKENS, SPACING_TOKENS } from '../constants/theme';
@@ -10,6 +11,11 @@ export default class RenderErrorBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch() {
+    // An error during the launch occurs before the navigator hides the splash screen.
+    SplashScreen.hide();
   }
 
   render() {

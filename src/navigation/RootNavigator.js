@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
 import { COLOR_TOKENS } from '../constants/theme';
 import { useSession } from '../context/SessionContext';
 import authScreens from '../screens/auth';
@@ -51,7 +52,7 @@ export default function RootNavigator() {
   };
 
   return (
-    <NavigationContainer theme={NAVIGATION_THEME}>
+    <NavigationContainer theme={NAVIGATION_THEME} onReady={SplashScreen.hide}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {SCREENS.filter((screen) => hasAccess[screen.access]).map(
           ({ name, component, options }) => (
