@@ -2,6 +2,7 @@ import createSessionClient from './createSessionClient';
 import { ApiError, ConnectionError } from './errors';
 
 let publicHttpClient;
+let onSessionRefreshed;
 let onSessionRejected;
 
 function createClient(accessToken) {
@@ -9,12 +10,13 @@ function createClient(accessToken) {
     publicHttpClient,
     accessToken,
     refreshToken: 'refresh-token',
-    onSessionRefreshed() {},
+    onSessionRefreshed,
     onSessionRejected,
   });
 }
 
 beforeEach(() => {
+  onSessionRefreshed = jest.fn();
   onSessionRejected = jest.fn();
   publicHttpClient = {
     post: jest.fn(async () => ({ access_token: 'valid-token' })),
@@ -61,4 +63,25 @@ test('sends no request after close', async () => {
   client.close();
 
   await expect(client.get('/vehicles')).rejects.toThrow('The session client is closed');
+});
+
+test('ignores a refresh response that arrives after close', async () => {
+  const client = createClient();
+  const refresh = client.refreshAccessToken();
+
+  client.close();
+
+  await expect(refresh).rejects.toThrow(ConnectionError);
+  expect(onSessionRefreshed).not.toHaveBeenCalled();
+});
+
+test('ignores a refresh rejection that arrives after close', async () => {
+  publicHttpClient.post.mockRejectedValue(new ApiError(401, { code: 'token_invalid' }));
+  const client = createClient();
+  const refresh = client.refreshAccessToken();
+
+  client.close();
+
+  await expect(refresh).rejects.toThrow(ConnectionError);
+  expect(onSessionRejected).not.toHaveBeenCalled();
 });

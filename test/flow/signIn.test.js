@@ -8,6 +8,7 @@ import {
 } from '../support/testClients';
 import { createTestFleet } from '../support/testFleet';
 import {
+  dropResponse,
   failRequest,
   goOffline,
   interceptRequests,
@@ -141,6 +142,16 @@ describe('Create organization', () => {
     expect(body.organization).toMatchObject({ name: 'Ortiz Hauling', time_zone: 'America/Boise' });
   });
 
+  test('succeeds on a retry after the response was lost', async () => {
+    interceptRequests('POST /auth/register-org', dropResponse, { maxCount: 1 });
+    await submitRegistration(createCredentials());
+    await screen.findByText(/^Can't reach Rigwalk/);
+
+    await pressButton('Create organization');
+
+    expect(await screen.findByLabelText('Open menu')).toBeOnTheScreen();
+  });
+
   test('reports an e-mail that already has an account', async () => {
     const { credentials } = await createTestOrganization(api);
 
@@ -151,6 +162,19 @@ describe('Create organization', () => {
 });
 
 describe('Join with invite code', () => {
+  test('succeeds on a retry after the response was lost', async () => {
+    const adminClient = await createTestOrganization(api);
+    const { body } = await adminClient.post('/invite-codes').send({}).expect(201);
+    interceptRequests('POST /auth/join', dropResponse, { maxCount: 1 });
+    await launchApp();
+    await joinWithInviteCode(body.code, 'Sam Lee');
+    await screen.findByText(/^Can't reach Rigwalk/);
+
+    await pressButton('Join');
+
+    expect(await screen.findByText('No inspections yet')).toBeOnTheScreen();
+  });
+
   test('shows "Invite code not valid" for an unknown code', async () => {
     await launchApp();
 
