@@ -28,7 +28,7 @@ import { showStorageFailureToast } from '../../utils/toasts';
 import TemplateField from './TemplateField';
 import { findDefaultTemplate, getServiceStatus } from './vehicleSelection';
 
-export default function TripStep({ fleet, vehicle, onChangeVehicle }) {
+export default function TripStep({ fleet, vehicle }) {
   const navigation = useNavigation();
   const { member } = useSession();
   const { draftEditor } = useSyncServices();
@@ -41,8 +41,10 @@ export default function TripStep({ fleet, vehicle, onChangeVehicle }) {
     findDefaultTemplate(fleet.templates, vehicle);
   const serviceStatus = getServiceStatus(vehicle, fleet.defects);
 
+  // The form replaces both steps.
   function openForm(inspectionId) {
-    navigation.replace('InspectionForm', { inspectionId });
+    const routes = navigation.getState().routes.filter(({ name }) => name !== 'StartInspection');
+    navigation.reset({ routes: [...routes, { name: 'InspectionForm', params: { inspectionId } }] });
   }
 
   const [startInspection] = useAsyncAction(
@@ -76,7 +78,6 @@ export default function TripStep({ fleet, vehicle, onChangeVehicle }) {
           />
           <IconRow icon="local-shipping" text={formatVehicleDescription(vehicle)} />
           {vehicle.plate && <IconRow icon="pin" text={`Plate ${vehicle.plate}`} />}
-          <Button label="Change vehicle" variant="outline" onPress={onChangeVehicle} />
         </Card>
         {serviceStatus === SERVICE_STATUS.CERTIFICATION_REQUIRED && <OpenDefectNotice />}
         {serviceStatus === SERVICE_STATUS.ACKNOWLEDGMENT_REQUIRED && (

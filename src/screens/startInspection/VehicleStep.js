@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatVehicleName, VEHICLE_TYPE_LABELS } from '@rigwalk/common';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import EmptyState from '../../components/EmptyState';
@@ -14,9 +14,9 @@ import SectionTitle from '../../components/SectionTitle';
 import { SERVICE_STATUS_STYLES } from '../../constants/statusStyles';
 import { SPACING_TOKENS } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
+import { useFleetDownload } from '../../hooks/useOfflineCache';
 import usePullToRefresh from '../../hooks/usePullToRefresh';
 import useScrollContentStyle from '../../hooks/useScrollContentStyle';
-import useSearch from '../../hooks/useSearch';
 import { formatAge } from '../../utils/dateFormats';
 import { formatVehicleDescription } from '../../utils/textFormats';
 import { getServiceStatus, searchVehicles, sortRecentVehiclesFirst } from './vehicleSelection';
@@ -61,14 +61,11 @@ function EmptyVehicleList({ fleet, download }) {
 }
 
 /** vehicleType limits the list until the driver clears its chip. */
-export default function VehicleStep({
-  fleet,
-  download,
-  vehicleType,
-  onClearVehicleType,
-  onSelect,
-}) {
-  const { search = '', searchProps } = useSearch('Search vehicles');
+export default function VehicleStep({ fleet, vehicleType, onClearVehicleType, onSelect }) {
+  const download = useFleetDownload();
+  const [searchText, setSearchText] = useState('');
+  // A debounced search would move the rows just as the driver taps one.
+  const search = useDeferredValue(searchText);
   const refreshProps = usePullToRefresh(download.refetch);
   const contentStyle = useScrollContentStyle();
 
@@ -97,7 +94,7 @@ export default function VehicleStep({
   const header = (
     <View style={styles.header}>
       <SectionTitle title="Choose a vehicle" />
-      <SearchField {...searchProps} />
+      <SearchField placeholder="Search vehicles" value={searchText} onChangeText={setSearchText} />
       {vehicleType && (
         <FilterChipRow>
           <FilterChip
