@@ -1,4 +1,4 @@
-import { FEED_CONNECT_TIMEOUT_MS, FEED_IDLE_TIMEOUT_MS } from '../config/feedTimeouts';
+import { FEED_CONNECT_TIMEOUT_MS, FEED_IDLE_TIMEOUT_MS } from '../config/timeouts';
 import getRetryDelayMs from '../utils/getRetryDelayMs';
 
 // The server's close code for an expired token and for a member who lost access.
@@ -6,7 +6,9 @@ const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
 function closeSocket(socket) {
   // Android ignores close() during the handshake, so a socket that opens later is closed again.
-  Object.assign(socket, { onopen: () => socket.close(), onmessage: null, onclose: null });
+  socket.onopen = () => socket.close();
+  socket.onmessage = null;
+  socket.onclose = null;
   socket.close();
 }
 
@@ -77,7 +79,9 @@ export default function connectFeed(httpClient, { openSocket, onOpen, onEvent, o
       return;
     }
     socket = openSocket(url, accessToken);
-    Object.assign(socket, { onopen: handleOpen, onmessage: handleMessage, onclose: handleClose });
+    socket.onopen = handleOpen;
+    socket.onmessage = handleMessage;
+    socket.onclose = handleClose;
     replaceTimeout(scheduleRetry, FEED_CONNECT_TIMEOUT_MS);
   }
 

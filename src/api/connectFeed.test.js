@@ -1,4 +1,4 @@
-import { FEED_CONNECT_TIMEOUT_MS, FEED_IDLE_TIMEOUT_MS } from '../config/feedTimeouts';
+import { FEED_CONNECT_TIMEOUT_MS, FEED_IDLE_TIMEOUT_MS } from '../config/timeouts';
 import connectFeed from './connectFeed';
 
 beforeEach(() => {

@@ -1,7 +1,7 @@
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import connectFeed from '../api/connectFeed';
-import { FEED_POLL_INTERVAL_MS } from '../config/feedTimeouts';
+import { FEED_POLL_INTERVAL_MS } from '../config/timeouts';
 import { usePlatform } from '../context/PlatformContext';
 import { useHttpClient } from '../context/SessionContext';
 import createFeedUpdater from '../sync/createFeedUpdater';

@@ -1,6 +1,6 @@
 import { MAX_INSPECTION_ID_FILTER_COUNT } from '@rigwalk/common';
 import { listInspections } from '../api/inspectionApi';
-import { FEED_REFETCH_THROTTLE_MS, FEED_ROW_THROTTLE_MS } from '../config/feedTimeouts';
+import { FEED_REFETCH_THROTTLE_MS, FEED_ROW_THROTTLE_MS } from '../config/timeouts';
 import { EXPORT_COUNT_QUERY_KEY, INSPECTION_LIST_QUERY_KEY } from '../constants/feedQueryKeys';
 import { QUERY_KEY } from '../constants/queryKeys';
 import createThrottledTask from './createThrottledTask';
@@ -35,17 +35,16 @@ function waitUntilFetched(queryClient, queryKey) {
  */
 export default function createFeedUpdater({ httpClient, queryClient }) {
   const pendingIds = new Set();
+  const listTask = createThrottledTask(updateLists, FEED_ROW_THROTTLE_MS);
+  const dependentTask = createThrottledTask(
+    () => Promise.all(DEPENDENT_QUERY_KEYS.map(refetchQueries)),
+    FEED_REFETCH_THROTTLE_MS,
+  );
 
-  function createRefetchTask(queryKey) {
-    return createThrottledTask(async () => {
-      await waitUntilFetched(queryClient, queryKey);
-      await queryClient.invalidateQueries({ queryKey });
-    }, FEED_REFETCH_THROTTLE_MS);
+  async function refetchQueries(queryKey) {
+    await waitUntilFetched(queryClient, queryKey);
+    await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
   }
-
-  const rowUpdateTask = createThrottledTask(updatePendingRows, FEED_ROW_THROTTLE_MS);
-  const listRefetchTask = createRefetchTask(INSPECTION_LIST_QUERY_KEY);
-  const dependentRefetchTasks = DEPENDENT_QUERY_KEYS.map(createRefetchTask);
 
   async function updateList(queryKey, changedIds) {
     const listParams = queryKey.at(-1);
@@ -62,11 +61,11 @@ export default function createFeedUpdater({ httpClient, queryClient }) {
       );
     } else {
       // After a failed request, the list can lack more than changedIds.
-      listRefetchTask.run();
+      await refetchQueries(queryKey);
     }
   }
 
-  async function updatePendingRows() {
+  async function updateLists() {
     const changedIds = [...pendingIds].slice(0, MAX_INSPECTION_ID_FILTER_COUNT);
     changedIds.forEach((id) => pendingIds.delete(id));
 
@@ -75,21 +74,24 @@ export default function createFeedUpdater({ httpClient, queryClient }) {
       .findAll({ queryKey: INSPECTION_LIST_QUERY_KEY, type: 'active' });
     await Promise.all(lists.map((list) => updateList(list.queryKey, changedIds)));
     if (pendingIds.size > 0) {
-      rowUpdateTask.run();
+      listTask.run();
     }
   }
 
   function applyEvent({ id }) {
     pendingIds.add(id);
-    [rowUpdateTask, ...dependentRefetchTasks].forEach((task) => task.run());
+    listTask.run();
+    dependentTask.run();
   }
 
   function refetchAll() {
-    [listRefetchTask, ...dependentRefetchTasks].forEach((task) => task.run());
+    refetchQueries(INSPECTION_LIST_QUERY_KEY);
+    dependentTask.run();
   }
 
   function stopUpdates() {
-    [rowUpdateTask, listRefetchTask, ...dependentRefetchTasks].forEach((task) => task.stop());
+    listTask.stop();
+    dependentTask.stop();
   }
 
   return { applyEvent, refetchAll, stopUpdates };
