@@ -22,6 +22,12 @@ img {
   -webkit-user-drag: none;
 }
 
+/* A phone draws no focus ring. The box around a text field shows the focus. */
+input,
+textarea {
+  outline: 0;
+}
+
 .system-dialog {
   width: 270px;
   padding: 0;

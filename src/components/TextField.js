@@ -59,9 +59,6 @@ const styles = StyleSheet.create({
     padding: SPACING_TOKENS.md,
     fontSize: TYPOGRAPHY_TOKENS.body.fontSize,
     color: COLOR_TOKENS.text,
-    // The surrounding box shows focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 76, maxHeight: 160, textAlignVertical: 'top' },
 });
