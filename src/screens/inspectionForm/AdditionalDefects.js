@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import SectionTitle from '../../components/SectionTitle';
 import TextField from '../../components/TextField';
+import { changeItemText } from './defectRepeats';
 import ItemCard from './ItemCard';
 
 function AdditionalItem({ control, index, inspectionId, createViewRef, onRemove }) {
@@ -31,7 +32,7 @@ function AdditionalItem({ control, index, inspectionId, createViewRef, onRemove 
         placeholder="Which part? For example, mud flap"
         value={item.item_label}
         errorMessage={controller.fieldState.error?.item_label?.message}
-        onChangeText={(item_label) => onChange({ ...item, item_label })}
+        onChangeText={(item_label) => onChange(changeItemText(item, { item_label }))}
         maxLength={MAX_LABEL_LENGTH}
       />
     </ItemCard>

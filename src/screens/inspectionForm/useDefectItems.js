@@ -4,6 +4,7 @@ import { useFieldArray } from 'react-hook-form';
 import { usePlatform } from '../../context/PlatformContext';
 import { createAdditionalItem } from '../../utils/formItems';
 import { showFailureToast } from '../../utils/toasts';
+import { findRepeatItemIndex } from './defectRepeats';
 
 const REMOVAL_CONFIRMATION = {
   title: 'Remove this defect?',
@@ -39,16 +40,11 @@ export default function useDefectItems(form) {
     }
   }
 
-  /** Uses the defect's checklist item, unless that is absent or already has the driver's own note. */
-  function repeatDefect({ id, section, item_label, note }) {
+  function repeatDefect(defect) {
+    const { id, item_label, note } = defect;
     const answer = { result: ITEM_RESULT.DEFECT, note, duplicate_of_defect_id: id };
     const items = form.getValues('checklist_items');
-    const index = items.findIndex(
-      (item) =>
-        item.section === section &&
-        item.item_label === item_label &&
-        ['', note].includes(item.note.trim()),
-    );
+    const index = findRepeatItemIndex(items, defect);
     if (index === -1) {
       addItem({ ...answer, item_label });
     } else {
