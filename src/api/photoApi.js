@@ -10,7 +10,6 @@ export async function uploadPhoto(httpClient, { inspectionId, itemId, uploadPart
   formData.append('photo', uploadPart);
 
   const { photo_key } = await httpClient.post(path, formData, {
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });

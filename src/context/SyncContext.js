@@ -33,7 +33,7 @@ function createSyncServices({ memberId, httpClient, fileStore, queryClient }) {
   return {
     offlineCache,
     recordStorage,
-    draftEditor: createDraftEditor({ recordStorage, resizePhoto, createId: randomUUID }),
+    draftEditor: createDraftEditor({ recordStorage, fileStore, resizePhoto, createId: randomUUID }),
     submissionQueue: createSubmissionQueue({ recordStorage, recordSender }),
     loadStoredData: () => Promise.all([recordStorage.loadRecords(), offlineCache.loadData()]),
   };

@@ -15,13 +15,21 @@ export function usePhotoPicker({ inspectionId, itemId, onAttached }) {
   const { draftEditor } = useSyncServices();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
+  // The gallery closes before it has downloaded a cloud photo, so Submit can come first.
+  async function attachPickedPhoto(sourceUri) {
+    if (await draftEditor.attachPhoto(inspectionId, itemId, sourceUri)) {
+      onAttached();
+    } else {
+      showFailureToast("The photo was still loading, so it isn't in the report.");
+    }
+  }
+
   async function pickPhoto(launchPicker) {
     await draftEditor.setPhotoPickerItem(inspectionId, itemId);
     try {
       const { assets } = await launchPicker(PICKER_OPTIONS);
       if (assets) {
-        await draftEditor.attachPhoto(inspectionId, itemId, assets[0].uri);
-        onAttached();
+        await attachPickedPhoto(assets[0].uri);
       }
     } finally {
       await draftEditor.setPhotoPickerItem(inspectionId, null);
@@ -44,26 +52,32 @@ export function usePhotoPicker({ inspectionId, itemId, onAttached }) {
   return { openCamera, openGallery, isCameraBusy, isGalleryBusy, isCameraDenied };
 }
 
-async function recoverInterruptedPhoto({ recordStorage, draftEditor }) {
+async function recoverInterruptedPhoto({ recordStorage, draftEditor, submissionQueue }) {
   const record = recordStorage
     .listRecords()
     .find(({ photo_picker_item_id }) => photo_picker_item_id);
   if (!record) {
     return;
   }
-  const pendingResult = await ImagePicker.getPendingResultAsync();
   await draftEditor.setPhotoPickerItem(record.id, null);
-  if (pendingResult?.assets) {
-    await draftEditor.attachPhoto(
-      record.id,
-      record.photo_picker_item_id,
-      pendingResult.assets[0].uri,
-    );
-    showSuccessToast('Your photo was added to your draft');
+  const pendingResult = await ImagePicker.getPendingResultAsync();
+  if (!pendingResult?.assets) {
+    showFailureToast('Rigwalk closed before your photo was added. Add it again.');
+    return;
   }
+  await draftEditor.attachPhoto(
+    record.id,
+    record.photo_picker_item_id,
+    pendingResult.assets[0].uri,
+  );
+  showSuccessToast('Your photo was added');
+  submissionQueue.run();
 }
 
-/** Android can kill the app while the camera is open, and then delivers the photo at the next launch. */
+/**
+ * Android can end the app while the camera is open. The picker keeps the photo for the next launch
+ * when the system destroyed the activity, but not when it killed the process without doing so.
+ */
 export function useInterruptedPhotoRecovery() {
   const syncServices = useSyncServices();
   useEffect(() => {

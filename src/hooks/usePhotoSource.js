@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { createPhotoSource } from '../api/photoApi';
 import { useHttpClient } from '../context/SessionContext';
@@ -5,7 +6,7 @@ import getRetryDelayMs from '../utils/getRetryDelayMs';
 
 /**
  * Returns the expo-image source of a stored photo, or null until a valid token is available.
- * After handleError the source is null again, and returns with backoff so that the image reloads.
+ * After handleError the source is null again. It returns with backoff, or at once on reconnect.
  */
 export default function usePhotoSource({ photoKey, size }) {
   const httpClient = useHttpClient();
@@ -20,6 +21,8 @@ export default function usePhotoSource({ photoKey, size }) {
     );
     return () => clearTimeout(timeoutId);
   }, [httpClient, photoKey, size, errorCount]);
+
+  useEffect(() => onlineManager.subscribe((isOnline) => isOnline && setErrorCount(0)), []);
 
   function handleError() {
     setSource(null);

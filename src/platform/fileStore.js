@@ -99,13 +99,16 @@ export async function createUploadPart(fileName) {
 /** Rejects on a status outside 200 to 299 and on a lost connection. */
 export async function downloadTemporaryFile({ url, fileName, headers, signal, onProgress }) {
   const file = prepareTemporaryFile(fileName);
+  // A task waits 60 seconds for data. On Android, File.downloadFileAsync waits only 10.
+  const downloadTask = File.createDownloadTask(url, file, {
+    headers,
+    signal,
+    // An iOS background session waits for a lost connection to return instead of failing.
+    sessionType: 'foreground',
+    onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+  });
   try {
-    await File.downloadFileAsync(url, file, {
-      headers,
-      signal,
-      idempotent: true,
-      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
-    });
+    await downloadTask.downloadAsync();
   } catch (error) {
     // Android streams into the destination and keeps the bytes that arrived before the failure.
     deleteIfExists(file);
@@ -122,6 +125,10 @@ export async function writeTemporaryFile(fileName, text) {
 
 export async function readBytes(uri) {
   return new File(uri).bytes();
+}
+
+export async function deleteTemporaryFile(uri) {
+  deleteIfExists(new File(uri));
 }
 
 export async function clearTemporaryFiles() {

@@ -12,7 +12,8 @@ function isPhotoBlocked(record, itemId) {
 }
 
 /** The changes that a driver makes to local records. resizePhoto(uri) resolves to a new file's URI. */
-export default function createDraftEditor({ recordStorage, resizePhoto, createId }) {
+export default function createDraftEditor({ recordStorage, fileStore, resizePhoto, createId }) {
+  // Held during a resize, so that a later change to the record waits for the photo.
   const photoMutex = new Mutex();
 
   function updateRecordIf(recordId, isAllowed, createNextRecord) {
@@ -50,7 +51,7 @@ export default function createDraftEditor({ recordStorage, resizePhoto, createId
   }
 
   function discardDraft(recordId) {
-    return updateRecordIf(recordId, isDraft, () => null);
+    return photoMutex.runExclusive(() => updateRecordIf(recordId, isDraft, () => null));
   }
 
   function reopenFailedRecord(recordId) {
@@ -68,23 +69,36 @@ export default function createDraftEditor({ recordStorage, resizePhoto, createId
 
   /** Stores the item that the open camera or gallery is for, because Android can kill the app. */
   function setPhotoPickerItem(recordId, itemId) {
-    return updateDraft(recordId, { photo_picker_item_id: itemId });
+    return recordStorage.updateRecord(recordId, (record) => ({
+      ...record,
+      photo_picker_item_id: itemId,
+    }));
   }
 
-  /** Adds or replaces a draft's photo, or replaces a queued photo that cannot be uploaded. */
-  function attachPhoto(recordId, itemId, sourceUri) {
-    return photoMutex.runExclusive(async () => {
-      const fileName = await recordStorage.importPhotoFile(
-        await resizePhoto(sourceUri),
-        createId(),
-      );
-      await updateRecordIf(
-        recordId,
-        (record) => isDraft(record) || isPhotoBlocked(record, itemId),
-        (record) =>
-          updatePhoto(record, itemId, { file_name: fileName, status: UPLOAD_STATUS.PENDING }),
-      );
-    });
+  async function storeResizedPhoto(recordId, itemId, sourceUri) {
+    const record = recordStorage.getRecord(recordId);
+    const isAttachable = record && (isDraft(record) || isPhotoBlocked(record, itemId));
+    if (!isAttachable) {
+      return false;
+    }
+    const fileName = await recordStorage.importPhotoFile(await resizePhoto(sourceUri), createId());
+    await recordStorage.updateRecord(recordId, (storedRecord) =>
+      updatePhoto(storedRecord, itemId, { file_name: fileName, status: UPLOAD_STATUS.PENDING }),
+    );
+    return true;
+  }
+
+  /**
+   * Adds or replaces a draft's photo, or replaces a queued photo that cannot be uploaded. Resolves
+   * to false for any other record. Deletes the picker's full-size file at sourceUri.
+   */
+  async function attachPhoto(recordId, itemId, sourceUri) {
+    try {
+      return await photoMutex.runExclusive(() => storeResizedPhoto(recordId, itemId, sourceUri));
+    } finally {
+      // After a failed deletion, the system or the next sign-out purges the file.
+      await fileStore.deleteTemporaryFile(sourceUri).catch(() => {});
+    }
   }
 
   function removePhoto(recordId, itemId) {

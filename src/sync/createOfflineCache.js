@@ -1,8 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { listDefects } from '../api/defectApi';
+import { ConnectionError } from '../api/errors';
 import { listInspections } from '../api/inspectionApi';
-import listAllItems from '../api/listAllItems';
+import listAllItems, { getPageItems } from '../api/listAllItems';
 import { listTemplates } from '../api/templateApi';
 import { getVehicle, listVehicles } from '../api/vehicleApi';
 import applyInspection, { RECENT_INSPECTION_COUNT } from './applyInspection';
@@ -95,6 +96,9 @@ export default function createOfflineCache({ memberId, httpClient, fileStore }) 
         getVehicle(httpClient, vehicleId),
         listAllItems(httpClient, listDefects, { vehicle: vehicleId }),
       ]);
+      if (vehicle.id !== vehicleId) {
+        throw new ConnectionError(`/vehicles/${vehicleId} did not return that vehicle`);
+      }
       const cachedVehicle = createCachedVehicle(vehicle, new Date().toISOString());
       const { vehicles, defects } = store.getState();
       return {
@@ -113,7 +117,7 @@ export default function createOfflineCache({ memberId, httpClient, fileStore }) 
         driver: memberId,
         limit: RECENT_INSPECTION_COUNT,
       });
-      return { recent_inspections: [...page.items] };
+      return { recent_inspections: getPageItems(page) };
     });
   }
 

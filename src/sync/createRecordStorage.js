@@ -7,7 +7,8 @@ const STORAGE_KEY_PREFIX = 'inspection/';
 export async function readAllRecords(storage) {
   const keys = await storage.getAllKeys();
   const entries = await storage.multiGet(keys.filter((key) => key.startsWith(STORAGE_KEY_PREFIX)));
-  return entries.map(([, recordJson]) => JSON.parse(recordJson));
+  // iOS deletes a value before its key, so a kill during removeItem leaves a key with a null value.
+  return entries.map(([, recordJson]) => JSON.parse(recordJson)).filter(Boolean);
 }
 
 function listPhotoFileNames(record) {
@@ -106,4 +107,11 @@ export default function createRecordStorage({ memberId, storage, fileStore }) {
     importPhotoFile,
     deleteAllRecords,
   };
+}
+
+/** Deletes the records and photo files of a member who has no session. */
+export async function deleteMemberRecords({ memberId, storage, fileStore }) {
+  const recordStorage = createRecordStorage({ memberId, storage, fileStore });
+  await recordStorage.loadRecords();
+  await recordStorage.deleteAllRecords();
 }

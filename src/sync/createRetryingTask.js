@@ -2,7 +2,7 @@ import getRetryDelayMs from '../utils/getRetryDelayMs';
 
 /**
  * Runs attemptTask one call at a time, and again with backoff until it resolves to true.
- * Calling run during an attempt adds one more attempt after it.
+ * Calling run restarts the backoff. During an attempt, it adds one more attempt after that one.
  */
 export default function createRetryingTask(attemptTask) {
   let isStarted = false;
@@ -19,21 +19,24 @@ export default function createRetryingTask(attemptTask) {
     } while (isStarted && isAttemptRequested);
     activeRun = null;
 
-    if (hasSucceeded) {
-      retryCount = 0;
-    } else if (isStarted) {
-      retryTimeoutId = setTimeout(run, getRetryDelayMs(retryCount));
+    if (isStarted && !hasSucceeded) {
+      retryTimeoutId = setTimeout(requestAttempt, getRetryDelayMs(retryCount));
       retryCount += 1;
     }
   }
 
-  async function run() {
+  async function requestAttempt() {
     if (isStarted) {
       clearTimeout(retryTimeoutId);
       isAttemptRequested = true;
       activeRun ??= runRequestedAttempts();
       await activeRun;
     }
+  }
+
+  function run() {
+    retryCount = 0;
+    return requestAttempt();
   }
 
   function start() {

@@ -5,25 +5,29 @@ import createRetryingTask from './createRetryingTask';
 
 const SENDABLE_UPLOAD_STATUSES = [UPLOAD_STATUS.PENDING, UPLOAD_STATUS.CANCELING];
 
-/** A failure does not stop the remaining entries. Resolves to whether all of them succeeded. */
-async function sendInOrder(entries, sendEntry) {
-  let hasSucceeded = true;
-  for (const entry of entries) {
-    try {
-      await sendEntry(entry);
-    } catch {
-      hasSucceeded = false;
-    }
-  }
-  return hasSucceeded;
-}
-
 /**
  * Delivers queued records in signing order. Reports and photos are separate tasks, so a slow
  * upload never delays a report. `store` has the progress of the running upload.
  */
 export default function createSubmissionQueue({ recordStorage, recordSender }) {
   const store = createStore(() => ({ uploadingItemId: null, uploadFraction: 0 }));
+  let isStopped = false;
+
+  /** A failure does not stop the remaining entries. Resolves to whether all of them succeeded. */
+  async function sendInOrder(entries, sendEntry) {
+    let hasSucceeded = true;
+    for (const entry of entries) {
+      if (isStopped) {
+        return false;
+      }
+      try {
+        await sendEntry(entry);
+      } catch {
+        hasSucceeded = false;
+      }
+    }
+    return hasSucceeded;
+  }
 
   function listQueuedRecords() {
     return recordStorage
@@ -66,12 +70,14 @@ export default function createSubmissionQueue({ recordStorage, recordSender }) {
   }
 
   function start() {
+    isStopped = false;
     reportTask.start();
     photoTask.start();
     run();
   }
 
   function stop() {
+    isStopped = true;
     reportTask.stop();
     photoTask.stop();
   }

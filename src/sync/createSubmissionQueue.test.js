@@ -1,7 +1,7 @@
 import createSimulatedApi from '../../test/support/simulation/createSimulatedApi';
 import createSimulatedPhone from '../../test/support/simulation/createSimulatedPhone';
 import { ApiError } from '../api/errors';
-import { MAX_RETRY_DELAY_MS } from '../config/timeouts';
+import { INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS } from '../config/timeouts';
 
 let api;
 let post;
@@ -52,6 +52,20 @@ test('sends every report before any photo', async () => {
     '/inspections',
     expect.stringMatching(/photos$/),
   ]);
+});
+
+test('sends a later report while an upload is still running', async () => {
+  await app.signReport({ vehicleId: 'first', photoUris: ['photo'] });
+  const endlessUpload = new Promise(() => {});
+  post.mockImplementationOnce(post.getMockImplementation()).mockReturnValueOnce(endlessUpload);
+  app.submissionQueue.run();
+  await jest.advanceTimersByTimeAsync(0);
+
+  await app.signReport({ vehicleId: 'second' });
+  app.submissionQueue.run();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listStoredVehicleIds()).toEqual(['first', 'second']);
 });
 
 test('sends the next report when one fails', async () => {
@@ -123,6 +137,31 @@ test('retries within the maximum delay after hours of failures', async () => {
   expect(listStoredVehicleIds()).toEqual(['first']);
 });
 
+test('retries after the initial delay when the first attempt after a reconnect fails', async () => {
+  await app.signReport({ vehicleId: 'first' });
+  const forwardPost = post.getMockImplementation();
+  post.mockRejectedValue(createApiError(503));
+  await app.submissionQueue.run();
+  await jest.advanceTimersByTimeAsync(10 * MAX_RETRY_DELAY_MS);
+
+  await app.submissionQueue.run();
+  post.mockImplementation(forwardPost);
+  await jest.advanceTimersByTimeAsync(INITIAL_RETRY_DELAY_MS);
+
+  expect(listStoredVehicleIds()).toEqual(['first']);
+});
+
+test('sends no further report after a stop during a run', async () => {
+  await app.signReport({ vehicleId: 'first' });
+  await app.signReport({ vehicleId: 'second' });
+
+  const runPromise = app.submissionQueue.run();
+  app.submissionQueue.stop();
+  await runPromise;
+
+  expect(listStoredVehicleIds()).toEqual(['first']);
+});
+
 test('does not retry after stop', async () => {
   await app.signReport({ vehicleId: 'first' });
   post.mockRejectedValue(createApiError(503));
@@ -146,5 +185,5 @@ test('sends a report and its stored photos again when the server no longer has t
   api.deleteAllData();
   await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 
-  expect(api.listPhotoContents()).toEqual(['first-photo', 'second-photo']);
+  expect(api.listReports()[0].photoUris).toEqual(['first-photo', 'second-photo']);
 });

@@ -126,11 +126,10 @@ test('any sequence of failures and restarts stores each report and photo once an
     fc.asyncProperty(sequenceArbitrary, async (sequence) => {
       const { phone, api } = await runSequence(sequence);
 
-      const storedVehicleIds = api.listSubmissions().map((submission) => submission.vehicle_id);
-      expect(storedVehicleIds.sort()).toEqual(sequence.reports.map((report) => report.vehicleId));
-      expect(api.listPhotoContents().sort()).toEqual(
-        sequence.reports.flatMap((report) => report.photoUris),
-      );
+      const storedReports = api
+        .listReports()
+        .sort((first, second) => first.vehicleId.localeCompare(second.vehicleId));
+      expect(storedReports).toEqual(sequence.reports);
       expect([...phone.entries.keys(), ...phone.files.keys()]).toEqual([]);
     }),
     { seed: SEED, numRuns: SEQUENCE_COUNT },

@@ -6,7 +6,7 @@ const JPEG_QUALITY = 0.8;
 /** Returns the URI of a JPEG whose long edge is at most PHOTO_LONG_EDGE_PIXELS. */
 export default async function resizePhoto(sourceUri) {
   const context = ImageManipulator.manipulate(sourceUri);
-  // The picker can report a width and height of 0, so they are read from the rendered image.
+  // The picker can report a size of 0. The rendered image has the real size, after EXIF rotation.
   const originalImage = await context.renderAsync();
   const longEdgeName = originalImage.width >= originalImage.height ? 'width' : 'height';
   if (originalImage[longEdgeName] > PHOTO_LONG_EDGE_PIXELS) {
@@ -21,7 +21,7 @@ export default async function resizePhoto(sourceUri) {
     });
     return uri;
   } finally {
-    // The garbage collector does not see the size of native bitmaps.
+    // A 12-megapixel bitmap takes 48 MB, too much to keep until the next garbage collection.
     [originalImage, resizedImage, context].forEach((nativeObject) => nativeObject.release());
   }
 }

@@ -65,5 +65,5 @@ test('delivers a queued record of format version 1 with its photo', async () => 
     odometer: 120450,
     item_results: [{ result: 'defect', note: 'No sound', has_photo: true }],
   });
-  expect(api.listPhotoContents()).toEqual(['photo content']);
+  expect(api.listReports()[0].photoUris).toEqual(['photo content']);
 });

@@ -12,18 +12,26 @@ import setUpDriverFleet from './support/setUpDriverFleet';
 
 const fleet = setUpDriverFleet();
 
-test('keeps the answers and attaches the photo when Android kills the app behind the camera', async () => {
+beforeEach(async () => {
   await fleet.openForm();
   await markDefect('Horn', 'No sound');
   const cameraGate = holdCamera();
   await openCamera('Horn');
   await cameraGate.waitUntilReached();
-
   await terminateApp();
+});
+
+test('keeps the answers and attaches the photo when Android kills the app behind the camera', async () => {
   setPendingCameraPhoto(await createJpeg());
   await launchApp();
   await pressButton('Draft');
 
   expect(await screen.findByLabelText('Open photo of Horn')).toBeVisible();
   expect(screen.getByLabelText('Note for Horn')).toHaveDisplayValue('No sound');
+});
+
+test('tells the driver when the picker has not kept the photo', async () => {
+  await launchApp();
+
+  expect(await screen.findByText(/closed before your photo was added/)).toBeOnTheScreen();
 });

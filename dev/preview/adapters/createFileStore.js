@@ -45,6 +45,7 @@ export default async function createFileStore() {
     downloadTemporaryFile,
     writeTemporaryFile,
     readBytes,
+    deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
     clearTemporaryFiles,
   };
 }

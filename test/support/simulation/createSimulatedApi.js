@@ -23,11 +23,21 @@ export default function createSimulatedApi() {
     return { photo_key: `key-${itemId}` };
   }
 
+  /** Returns the argument of signReport, as far as it has reached the server. */
+  function convertToReport({ vehicle_id, item_results }) {
+    return {
+      vehicleId: vehicle_id,
+      photoUris: item_results
+        .filter((itemResult) => itemResult.has_photo)
+        .map((itemResult) => photosByItemId.get(itemResult.id)),
+    };
+  }
+
   return {
     handlePost: (path, body) =>
       path === '/inspections' ? storeSubmission(body) : storePhoto(path.split('/')[2], body),
     listSubmissions: () => [...submissionsById.values()],
-    listPhotoContents: () => [...photosByItemId.values()],
+    listReports: () => [...submissionsById.values()].map(convertToReport),
     deleteAllData() {
       submissionsById.clear();
       photosByItemId.clear();

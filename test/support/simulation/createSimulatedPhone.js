@@ -36,6 +36,7 @@ function createDeviceAdapters({ entries, files, runOperation }) {
       createUploadPart: (fileName) => runOperation(() => files.get(fileName)),
       moveIntoStore: (sourceUri, fileName) => runOperation(() => files.set(fileName, sourceUri)),
       deleteFile: (fileName) => runOperation(() => files.delete(fileName)),
+      deleteTemporaryFile: () => runOperation(() => {}),
     },
   };
 }
@@ -54,7 +55,12 @@ export default function createSimulatedPhone() {
       fileStore,
     });
     const resizePhoto = (sourceUri) => runOperation(() => sourceUri);
-    const draftEditor = createDraftEditor({ recordStorage, resizePhoto, createId: randomUUID });
+    const draftEditor = createDraftEditor({
+      recordStorage,
+      fileStore,
+      resizePhoto,
+      createId: randomUUID,
+    });
     const recordSender = createRecordSender({
       httpClient: { post },
       recordStorage,
