@@ -33,6 +33,7 @@ function createOptionalFields(fields, description) {
 export const ErrorResponse = z.object({
   error: z.object({
     code: text,
+    reason: text.optional(),
     message: text,
     field_errors: z.array(z.object({ path: text, message: text })).optional(),
   }),
@@ -196,8 +197,10 @@ export const ItemResult = z.object({
 
 export const AcknowledgedDefect = z.object({
   id,
+  section: text,
   item_label: text,
   note: text,
+  reported_at: timestamp,
   resolution_type: z.enum(RESOLUTION_TYPE),
   resolution_note: text,
   resolution_note_amended_at: timestamp.nullable(),

@@ -24,7 +24,8 @@ export const DEFECT_HISTORY_COLUMNS = `
 /** defectRelation names a table or common table expression that has the columns of defects. */
 export function selectAcknowledgedDefects(defectRelation) {
   return selectJsonArray(`
-    SELECT defects.id, item_label, note, resolution_type, resolution_note,
+    SELECT defects.id, section, item_label, note, format_timestamp(reported_at) AS reported_at,
+      resolution_type, resolution_note,
       format_timestamp(resolution_note_amended_at) AS resolution_note_amended_at,
       format_timestamp(resolved_at) AS resolved_at, acknowledgment_statement
     FROM ${defectRelation} AS defects JOIN item_results USING (inspection_id, position)

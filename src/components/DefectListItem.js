@@ -9,6 +9,7 @@ import { formatCount } from '../utils/textFormats';
 import AppText from './AppText';
 import Card from './Card';
 import CardHeader from './CardHeader';
+import DefectSectionRow from './DefectSectionRow';
 import IconRow from './IconRow';
 import Photo from './Photo';
 import ResolveDefectButton from './ResolveDefectButton';
@@ -34,6 +35,7 @@ function DefectListItem({ defect }) {
               text={formatVehicleName(defect)}
               color={COLOR_TOKENS.text}
             />
+            <DefectSectionRow defect={defect} />
             <IconRow icon="schedule" text={`Reported ${formatAge(defect.reported_at)}`} />
             <IconRow icon="assignment" text={formatCount(defect.occurrence_count, 'report')} />
             {defect.resolved_at && (

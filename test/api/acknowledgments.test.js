@@ -64,8 +64,10 @@ describe('acknowledging a resolved defect', () => {
     expect(inspection.acknowledged_defects).toEqual([
       {
         id: defect.id,
+        section: 'Cab',
         item_label: 'Horn',
         note: 'No sound',
+        reported_at: defect.reported_at,
         resolution_type: 'repaired',
         resolution_note: 'Replaced the fuse',
         resolution_note_amended_at: null,

@@ -37,8 +37,8 @@ const MESSAGES_BY_CODE = {
 };
 
 /**
- * route.params.defect has an item result's id, inspection_id, item_label, note, photo_key and
- * reported_at, and its vehicle's unit_number and vehicle_type.
+ * route.params.defect has an item result's id, inspection_id, section, item_label, note, photo_key
+ * and reported_at, and its vehicle's unit_number and vehicle_type.
  */
 export default function DefectResolutionScreen({ navigation, route }) {
   const { defect } = route.params;

@@ -2,6 +2,7 @@ import { formatVehicleName } from '@rigwalk/common';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import DefectSectionRow from '../../components/DefectSectionRow';
 import IconRow from '../../components/IconRow';
 import PhotoButton from '../../components/PhotoButton';
 import { COLOR_TOKENS, SPACING_TOKENS } from '../../constants/theme';
@@ -18,6 +19,7 @@ export default function DefectSummaryCard({ defect }) {
             text={formatVehicleName(defect)}
             color={COLOR_TOKENS.text}
           />
+          <DefectSectionRow defect={defect} />
           <IconRow icon="schedule" text={`Reported ${formatAge(defect.reported_at)}`} />
         </View>
         {defect.photo_key && (

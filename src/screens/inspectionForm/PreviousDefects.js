@@ -1,57 +1,36 @@
-import { ACKNOWLEDGMENT_STATEMENT, DEFECT_STATUS, RESOLUTION_TYPE_LABELS } from '@rigwalk/common';
+import { ACKNOWLEDGMENT_STATEMENT, DEFECT_STATUS } from '@rigwalk/common';
 import { useController, useWatch } from 'react-hook-form';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
-import CardHeader from '../../components/CardHeader';
 import Checkbox from '../../components/Checkbox';
 import IconRow from '../../components/IconRow';
 import OpenDefectNotice from '../../components/OpenDefectNotice';
+import PreviousDefectCard from '../../components/PreviousDefectCard';
 import SectionTitle from '../../components/SectionTitle';
-import { DEFECT_STATUS_STYLES } from '../../constants/statusStyles';
 import { COLOR_TOKENS } from '../../constants/theme';
-import { formatAge, formatDateTime } from '../../utils/dateFormats';
+import { formatAge } from '../../utils/dateFormats';
 import { listAnsweredItems } from '../../utils/formItems';
 import FormCard from './FormCard';
 
-function PreviousDefectCard({ control, defect, onRepeat }) {
+function RepeatButton({ control, defect, onRepeat }) {
   const isRepeated = useWatch({
     control,
     compute: (values) =>
       listAnsweredItems(values).some((item) => item.duplicate_of_defect_id === defect.id),
   });
-  const statusStyle = DEFECT_STATUS_STYLES[defect.status];
 
+  if (isRepeated) {
+    return (
+      <IconRow icon="warning" text="Added to this report as a defect" color={COLOR_TOKENS.danger} />
+    );
+  }
   return (
-    <Card stripeColor={statusStyle.color}>
-      <CardHeader title={defect.item_label} titleVariant="label" statusStyle={statusStyle} />
-      <AppText>{defect.note}</AppText>
-      <IconRow icon="schedule" text={`Reported · ${formatDateTime(defect.reported_at)}`} />
-      {defect.status === DEFECT_STATUS.RESOLVED && (
-        <>
-          <IconRow
-            icon="build"
-            text={`${RESOLUTION_TYPE_LABELS[defect.resolution_type]} · ${formatDateTime(defect.resolved_at)}`}
-            color={COLOR_TOKENS.success}
-          />
-          <IconRow icon="notes" text={defect.resolution_note} />
-        </>
-      )}
-      {isRepeated ? (
-        <IconRow
-          icon="warning"
-          text="Added to this report as a defect"
-          color={COLOR_TOKENS.danger}
-        />
-      ) : (
-        <Button
-          label="Still not fixed"
-          accessibilityLabel={`Still not fixed: ${defect.item_label}`}
-          variant="outline"
-          onPress={() => onRepeat(defect)}
-        />
-      )}
-    </Card>
+    <Button
+      label="Still not fixed"
+      accessibilityLabel={`Still not fixed: ${defect.item_label}`}
+      variant="outline"
+      onPress={() => onRepeat(defect)}
+    />
   );
 }
 
@@ -91,7 +70,9 @@ export default function PreviousDefects({
       <AppText variant="detail">{ageText}</AppText>
       {defects.some((defect) => defect.status === DEFECT_STATUS.OPEN) && <OpenDefectNotice />}
       {defects.map((defect) => (
-        <PreviousDefectCard key={defect.id} control={control} defect={defect} onRepeat={onRepeat} />
+        <PreviousDefectCard key={defect.id} defect={defect} status={defect.status}>
+          <RepeatButton control={control} defect={defect} onRepeat={onRepeat} />
+        </PreviousDefectCard>
       ))}
       {signOffDefectIds.length > 0 && (
         <SignOffCard

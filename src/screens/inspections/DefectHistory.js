@@ -52,6 +52,9 @@ function DefectEvent({ event }) {
         {event.noteAmendedAt && (
           <IconRow icon="edit" text={`Note amended · ${formatDateTime(event.noteAmendedAt)}`} />
         )}
+        {event.earlierNotes?.map((note, index) => (
+          <IconRow key={index} icon="history" text={`Earlier note: ${note}`} />
+        ))}
         {event.mechanicName && (
           <IconRow icon="engineering" text={`Mechanic: ${event.mechanicName}`} />
         )}

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { VEHICLE_TYPE } from '@rigwalk/common';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import DownloadStatus from '../../components/DownloadStatus';
@@ -10,9 +8,7 @@ import { useReviewInspection } from '../../hooks/useInspectionMutations';
 import { showSuccessToast } from '../../utils/toasts';
 import getReportFileName from './getReportFileName';
 
-/** The content of the action bar. */
 export default function InspectionActions({ inspection, isOnServer, isReceipt }) {
-  const navigation = useNavigation();
   const { isAdmin } = useSession();
   const download = useFileDownload();
   const reviewInspection = useReviewInspection();
@@ -29,22 +25,10 @@ export default function InspectionActions({ inspection, isOnServer, isReceipt })
     });
   }
 
-  function inspectTrailer() {
-    navigation.replace('StartInspection', { vehicleType: VEHICLE_TYPE.TRAILER });
-  }
-
   // Until delivery, buttons are disabled and not hidden, so that none moves just before a tap.
   return (
     <>
       <DownloadStatus download={download} />
-      {isReceipt && inspection.vehicle_type === VEHICLE_TYPE.TRACTOR && (
-        <Button
-          label="Inspect trailer next"
-          icon="rv-hookup"
-          variant="outline"
-          onPress={inspectTrailer}
-        />
-      )}
       <ButtonRow>
         <Button
           label="Share PDF"
@@ -62,7 +46,6 @@ export default function InspectionActions({ inspection, isOnServer, isReceipt })
             onPress={markReviewed}
           />
         )}
-        {isReceipt && <Button label="Done" onPress={navigation.popToTop} />}
       </ButtonRow>
     </>
   );

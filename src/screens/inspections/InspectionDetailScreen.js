@@ -7,6 +7,8 @@ import { getErrorMessage } from '../../utils/errorMessages';
 import DeliveryNotice from './DeliveryNotice';
 import InspectionActions from './InspectionActions';
 import InspectionReport from './InspectionReport';
+import InspectionSummaryCard from './InspectionSummaryCard';
+import ReceiptActions from './ReceiptActions';
 
 export default function InspectionDetailScreen({ route }) {
   const { inspectionId, isReceipt = false } = route.params;
@@ -22,7 +24,10 @@ export default function InspectionDetailScreen({ route }) {
     );
   }
 
-  const notices = (
+  const inspectionActions = (
+    <InspectionActions inspection={inspection} isOnServer={isOnServer} isReceipt={isReceipt} />
+  );
+  const header = (
     <>
       <DeliveryNotice inspectionId={inspectionId} isReceipt={isReceipt} />
       {query.isRefetchError && !isReceipt && (
@@ -32,20 +37,20 @@ export default function InspectionDetailScreen({ route }) {
           message={getErrorMessage(query.error)}
         />
       )}
+      <InspectionSummaryCard inspection={inspection} />
+      {isReceipt && inspectionActions}
     </>
   );
 
   return (
     <Screen
       title={title}
-      actionBar={
-        <InspectionActions inspection={inspection} isOnServer={isOnServer} isReceipt={isReceipt} />
-      }
+      actionBar={isReceipt ? <ReceiptActions inspection={inspection} /> : inspectionActions}
     >
       <InspectionReport
         inspection={inspection}
         isOnServer={isOnServer}
-        notices={notices}
+        header={header}
         {...refreshProps}
       />
     </Screen>

@@ -1,13 +1,12 @@
-import { ITEM_RESULT } from '@rigwalk/common';
+import { DEFECT_STATUS, ITEM_RESULT } from '@rigwalk/common';
 import { SectionList, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import PreviousDefectCard from '../../components/PreviousDefectCard';
 import SectionTitle from '../../components/SectionTitle';
 import { SPACING_TOKENS } from '../../constants/theme';
-import AcknowledgedDefectCard from './AcknowledgedDefectCard';
 import DriverSignatureCard from './DriverSignatureCard';
 import groupBySection from './groupBySection';
-import InspectionSummaryCard from './InspectionSummaryCard';
 import ItemResultRow from './ItemResultRow';
 import ReportedDefectCard from './ReportedDefectCard';
 import ReviewCard from './ReviewCard';
@@ -50,8 +49,11 @@ function createAcknowledgmentSection(acknowledgedDefects) {
   return {
     key: 'acknowledgments',
     title: `Previous defects signed off (${acknowledgedDefects.length})`,
-    data: acknowledgedDefects,
-    renderItem: ({ item }) => <AcknowledgedDefectCard defect={item} style={styles.cell} />,
+    // An unsent inspection can have a defect with only an id. Its summary still counts it.
+    data: acknowledgedDefects.filter((defect) => defect.resolved_at),
+    renderItem: ({ item }) => (
+      <PreviousDefectCard defect={item} status={DEFECT_STATUS.ACKNOWLEDGED} style={styles.cell} />
+    ),
   };
 }
 
@@ -86,25 +88,19 @@ function ReportFooter({ inspection, isOnServer }) {
   );
 }
 
-/** The whole report as one virtualized list. notices appear above the summary. */
-export default function InspectionReport({ inspection, isOnServer, notices, ...listProps }) {
+/** The whole report as one virtualized list. header appears above the defects. */
+export default function InspectionReport({ inspection, isOnServer, header, ...listProps }) {
   const sections = [
     createDefectSection(inspection, isOnServer),
     ...groupBySection(inspection.item_results).map(createChecklistSection),
-    // An unsent inspection has only the ids of these defects. Its summary shows their number.
-    createAcknowledgmentSection(isOnServer ? inspection.acknowledged_defects : []),
+    createAcknowledgmentSection(inspection.acknowledged_defects),
   ];
 
   return (
     <SectionList
       sections={sections.filter(({ data }) => data.length > 0)}
       renderSectionHeader={renderSectionHeader}
-      ListHeaderComponent={
-        <View style={styles.stack}>
-          {notices}
-          <InspectionSummaryCard inspection={inspection} />
-        </View>
-      }
+      ListHeaderComponent={<View style={styles.stack}>{header}</View>}
       ListFooterComponent={<ReportFooter inspection={inspection} isOnServer={isOnServer} />}
       initialNumToRender={INITIAL_CELL_COUNT}
       stickySectionHeadersEnabled={false}

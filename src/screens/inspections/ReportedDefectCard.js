@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import CardHeader from '../../components/CardHeader';
+import DefectSectionRow from '../../components/DefectSectionRow';
 import ResolveDefectButton from '../../components/ResolveDefectButton';
 import { DEFECT_STATUS_STYLES } from '../../constants/statusStyles';
 import { useSession } from '../../context/SessionContext';
@@ -44,6 +45,7 @@ export default function ReportedDefectCard({ inspection, itemResult, isOnServer,
         statusStyle={DEFECT_STATUS_STYLES[itemResult.defect_status]}
       />
       <AppText>{itemResult.note}</AppText>
+      <DefectSectionRow defect={itemResult} />
       <ItemResultPhoto itemResult={itemResult} />
       <DefectHistory inspection={inspection} itemResult={itemResult} />
       {isAdmin && isOnServer && <AdminAction inspection={inspection} itemResult={itemResult} />}

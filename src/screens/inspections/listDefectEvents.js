@@ -31,6 +31,7 @@ export default function listDefectEvents(inspection, itemResult) {
     statement: itemResult.resolution_statement,
     note: itemResult.resolution_note,
     noteAmendedAt: itemResult.resolution_note_amended_at,
+    earlierNotes: itemResult.earlier_resolution_notes,
     mechanicName: itemResult.mechanic_name,
   };
   const acknowledgment = {
