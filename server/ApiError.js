@@ -1,10 +1,11 @@
-/** An error that the API reports as `{ error: { code, message, field_errors } }`. */
+/** An error that the API reports as `{ error: { code, reason, message, field_errors } }`. */
 export default class ApiError extends Error {
-  constructor(status, code, message, { fieldErrors, retryAfterSeconds } = {}) {
+  constructor(status, code, message, { reason, fieldErrors, retryAfterSeconds } = {}) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
+    this.reason = reason;
     this.fieldErrors = fieldErrors;
     this.retryAfterSeconds = retryAfterSeconds;
   }

@@ -64,7 +64,7 @@ function translateError(error) {
 
 // eslint-disable-next-line no-unused-vars -- Express identifies an error handler by its four parameters.
 export default function handleError(error, request, response, next) {
-  const { status, code, message, fieldErrors, retryAfterSeconds } = translateError(error);
+  const { status, code, reason, message, fieldErrors, retryAfterSeconds } = translateError(error);
 
   if (status >= 500) {
     const level = status === 500 ? 'error' : 'warn';
@@ -83,5 +83,5 @@ export default function handleError(error, request, response, next) {
   response
     .status(status)
     .type('json')
-    .json({ error: { code, message, field_errors: fieldErrors } });
+    .json({ error: { code, reason, message, field_errors: fieldErrors } });
 }

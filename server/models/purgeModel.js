@@ -58,6 +58,7 @@ export async function deleteOrganization(client, { orgId }) {
 
 export async function deleteExpiredRows(database) {
   await database.query('DELETE FROM sessions WHERE expires_at <= now()');
+  await database.query('DELETE FROM deleted_account_tokens WHERE expires_at <= now()');
   await database.query('DELETE FROM invite_codes WHERE expires_at <= now()');
   await database.query('DELETE FROM reset_codes WHERE expires_at <= now()');
   await database.query('DELETE FROM rate_limits WHERE expire <= $1', [Date.now()]);

@@ -2,6 +2,7 @@ import { MEMBER_ROLE } from '@rigwalk/common';
 import ApiError, { createValidationError } from '../ApiError.js';
 import { anonymizeMemberRecords } from '../models/anonymizationModel.js';
 import { runTransaction } from '../models/database.js';
+import { insertDeletedAccountTokens } from '../models/deletedAccountTokenModel.js';
 import { notifyAccessChange } from '../models/feedModel.js';
 import { findActiveAdminIds, findMember, lockMember, updateMember } from '../models/memberModel.js';
 import { lockOrganization } from '../models/organizationModel.js';
@@ -52,6 +53,7 @@ async function deleteMemberAccount(client, member, successorId) {
     );
   }
   await anonymizeMemberRecords(client, { memberId: member.id });
+  await insertDeletedAccountTokens(client, { orgId: member.org_id, memberId: member.id });
   await deleteUser(client, { userId: member.user_id });
 }
 
@@ -63,6 +65,7 @@ async function deleteOrganizationAccounts(client, member) {
       'delete_organization requires that the caller is the only active administrator',
     );
   }
+  await insertDeletedAccountTokens(client, { orgId: member.org_id });
   await markOrganizationDeleted(client, { orgId: member.org_id });
 }
 

@@ -1,5 +1,6 @@
 import ApiError from '../ApiError.js';
 import { runTransaction } from '../models/database.js';
+import { isDeletedAccountToken } from '../models/deletedAccountTokenModel.js';
 import { notifyAccessChange } from '../models/feedModel.js';
 import { findMemberByUserId } from '../models/memberModel.js';
 import { findOrganization } from '../models/organizationModel.js';
@@ -8,6 +9,12 @@ import { generateRefreshToken, hashRefreshToken, signAccessToken } from './token
 
 export function createSessionEndedError() {
   return new ApiError(401, 'token_invalid', 'The token belongs to no current session');
+}
+
+function createAccountDeletedError() {
+  return new ApiError(401, 'token_invalid', 'refresh_token belongs to a deleted account', {
+    reason: 'account_deleted',
+  });
 }
 
 export function createInvalidCredentialsError() {
@@ -56,9 +63,11 @@ export async function startSession(client, secretKey, user) {
 
 /** The refresh token does not rotate, so a response that the phone never receives is harmless. */
 export async function renewSession(pool, secretKey, refreshToken) {
-  const session = await extendSession(pool, { refreshTokenHash: hashRefreshToken(refreshToken) });
+  const refreshTokenHash = hashRefreshToken(refreshToken);
+  const session = await extendSession(pool, { refreshTokenHash });
   if (!session) {
-    throw createSessionEndedError();
+    const isAccountDeleted = await isDeletedAccountToken(pool, { refreshTokenHash });
+    throw isAccountDeleted ? createAccountDeletedError() : createSessionEndedError();
   }
   return createSessionResponse(pool, secretKey, {
     userId: session.user_id,

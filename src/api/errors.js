@@ -1,10 +1,11 @@
 /** A response in the API's own error format. */
 export class ApiError extends Error {
-  constructor(status, { code, message, field_errors = [] }) {
+  constructor(status, { code, reason, message, field_errors = [] }) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
-    this.code = code;
+    // reason, when the API sends it, is a more specific code.
+    this.code = reason ?? code;
     this.fieldErrors = field_errors;
   }
 }

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import createHttpClient from '../api/createHttpClient';
 import useInitialLoad from '../hooks/useInitialLoad';
 import { deleteOfflineCacheFiles } from '../sync/createOfflineCache';
+import { deleteMemberRecords } from '../sync/createRecordStorage';
 import createSessionManager from '../sync/createSessionManager';
 import { usePlatform } from './PlatformContext';
 import useRequiredContext from './useRequiredContext';
@@ -27,6 +28,8 @@ export function SessionProvider({ apiUrl, children }) {
       storage: AsyncStorage,
       tokenStore,
       clearCachedData: () => clearCachedData(fileStore),
+      deleteRecords: (memberId) =>
+        deleteMemberRecords({ memberId, storage: AsyncStorage, fileStore }),
     }),
   );
   const isRestored = useInitialLoad(sessionManager.restoreSession);

@@ -8,7 +8,7 @@ import { QUERY_KEY } from '../constants/queryKeys';
 import { usePlatform } from '../context/PlatformContext';
 import { useSession } from '../context/SessionContext';
 import { useSyncServices } from '../context/SyncContext';
-import createRecordStorage, { readAllRecords } from '../sync/createRecordStorage';
+import { deleteMemberRecords, readAllRecords } from '../sync/createRecordStorage';
 import { formatCount } from '../utils/textFormats';
 import useApiMutation from './useApiMutation';
 
@@ -58,9 +58,7 @@ export function useDeactivatedAccountDeletion() {
     }
     await deleteDeactivatedAccount(publicHttpClient, fields);
     for (const memberId of new Set(records.map((record) => record.member.id))) {
-      const recordStorage = createRecordStorage({ memberId, storage: AsyncStorage, fileStore });
-      await recordStorage.loadRecords();
-      await recordStorage.deleteAllRecords();
+      await deleteMemberRecords({ memberId, storage: AsyncStorage, fileStore });
     }
     // Clears rejectionError, which still reports the deactivation.
     await endSession();

@@ -10,13 +10,15 @@ const SIGNED_OUT_STATE = { member: null, organization: null, httpClient: null };
 
 /**
  * Keeps the signed-in member: tokens in tokenStore, member and organization in storage.
- * clearCachedData is called whenever a session ends.
+ * clearCachedData is called whenever a session ends, and deleteRecords(memberId) when the API
+ * reports that the account was deleted.
  */
 export default function createSessionManager({
   publicHttpClient,
   storage,
   tokenStore,
   clearCachedData,
+  deleteRecords,
 }) {
   const store = createStore(() => ({ ...SIGNED_OUT_STATE, rejectionError: null }));
   // Without it, a slow write could store the session again after sign-out has deleted it.
@@ -60,8 +62,13 @@ export default function createSessionManager({
 
   /** Ends the session on this phone only. rejectionError is the API's reason, if it gave one. */
   async function endSession(rejectionError = null) {
-    store.getState().httpClient?.close();
+    const { member, httpClient } = store.getState();
+    httpClient?.close();
     store.setState({ ...SIGNED_OUT_STATE, rejectionError });
+    // The tokens are deleted last, so the next launch repeats an interrupted deleteRecords.
+    if (rejectionError?.code === 'account_deleted') {
+      await deleteRecords(member.id);
+    }
     await deleteStoredSession();
   }
 

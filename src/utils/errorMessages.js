@@ -1,4 +1,5 @@
 const MESSAGES_BY_CODE = {
+  account_deleted: 'Your account has been deleted.',
   connection_failed: "Can't reach Rigwalk. Check your connection and try again.",
   forbidden: 'Only an administrator can do this.',
   invalid_credentials: 'Wrong e-mail or password.',

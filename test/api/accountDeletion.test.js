@@ -113,6 +113,38 @@ describe('DELETE /me', () => {
   });
 });
 
+describe('POST /auth/refresh', () => {
+  async function getRefreshError({ session }) {
+    const response = await createAnonymousClient(api)
+      .post('/auth/refresh')
+      .send(session)
+      .expect(401);
+    return response.body.error;
+  }
+
+  test('gives the reason account_deleted after the account is deleted', async () => {
+    await requestAccountDeletion(driverClient).expect(204);
+
+    expect(await getRefreshError(driverClient)).toMatchObject({
+      code: 'token_invalid',
+      reason: 'account_deleted',
+    });
+  });
+
+  test('gives the reason account_deleted after the organization is deleted', async () => {
+    await requestAccountDeletion(adminClient, { delete_organization: true }).expect(204);
+
+    expect(await getRefreshError(driverClient)).toHaveProperty('reason', 'account_deleted');
+  });
+
+  test('gives no reason for the ended session of a remaining member', async () => {
+    await requestAccountDeletion(driverClient).expect(204);
+    await adminClient.post('/auth/logout').expect(204);
+
+    expect(await getRefreshError(adminClient)).not.toHaveProperty('reason');
+  });
+});
+
 describe('a sole administrator', () => {
   function requestSuccession(successorClient) {
     return requestAccountDeletion(adminClient, {

@@ -42,9 +42,9 @@ async function createPopulatedFleet() {
   return { adminClient, driverClient, inviteCode, orgId: vehicle.org_id };
 }
 
-// Rate limit counters belong to no organization.
+// The omitted tables hold only hashes, which refer to no organization.
 async function readOrganizationTables() {
-  const { rate_limits, ...tables } = await readAllTables(api.pool);
+  const { rate_limits, deleted_account_tokens, ...tables } = await readAllTables(api.pool);
   return tables;
 }
 

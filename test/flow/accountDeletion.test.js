@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createTestMember,
   createTestOrganization,
@@ -9,6 +9,7 @@ import { createTestFleet } from '../support/testFleet';
 import { getResource, submitInspection } from '../support/testRecords';
 import {
   answerAlert,
+  dropResponse,
   failRequest,
   interceptRequests,
   launchApp,
@@ -89,6 +90,20 @@ describe('a driver', () => {
     expect(readAsyncStorage()).toEqual({});
     expect(listStoredFiles()).toEqual([]);
     expect(readSecureStore()).toEqual({});
+  });
+
+  test('leaves no draft on the phone when the response to the deletion is lost', async () => {
+    await startInspection(vehicle);
+    await pressButton('Back');
+    await openDeletionScreen();
+    interceptRequests('DELETE /me', dropResponse);
+    await submitDeletion();
+    await screen.findByText(/^Can't reach Rigwalk/);
+
+    refocusApp();
+
+    await screen.findByText('Your account has been deleted.');
+    await waitFor(() => expect(readAsyncStorage()).toEqual({}));
   });
 
   test("does not erase another member's draft on a shared phone", async () => {
