@@ -1,5 +1,8 @@
 import { createAuthorizationHeaders, getAccount } from './sessionApi';
 
+// On iOS and Android, a download error has the response status only in its message.
+const BUSY_STATUS_PATTERN = /\b429\b/;
+
 /**
  * Downloads GET path?params to a temporary file and resolves to its URI.
  * downloadOptions is the fileName, signal and onProgress of fileStore.downloadTemporaryFile.
@@ -14,12 +17,13 @@ export default async function downloadApiFile(
   try {
     return await fileStore.downloadTemporaryFile({ url, headers, ...downloadOptions });
   } catch (cause) {
-    // A native download error has no status or body. A JSON request throws the specific error
+    // A native download error has no response body. A JSON request throws the specific error
     // when the API is unreachable or the session has ended, and renews a rejected token.
     if (!downloadOptions.signal.aborted) {
       await getAccount(httpClient);
     }
     const error = new Error(`The download of ${path} failed`, { cause });
-    throw Object.assign(error, { code: 'download_failed' });
+    error.code = BUSY_STATUS_PATTERN.test(cause.message) ? 'rate_limited' : 'download_failed';
+    throw error;
   }
 }

@@ -8,6 +8,7 @@ import { getErrorMessage } from '../utils/errorMessages';
 const MESSAGES_BY_CODE = {
   download_failed:
     "The download didn't finish. Check your connection and free space, and try again.",
+  rate_limited: 'Other exports are running. Try again in a minute.',
 };
 
 const IDLE_STATE = { isDownloading: false, downloadedByteCount: 0, errorMessage: null };

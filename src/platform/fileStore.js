@@ -123,6 +123,10 @@ export async function writeTemporaryFile(fileName, text) {
   return file.uri;
 }
 
+export async function getFileSize(uri) {
+  return new File(uri).size;
+}
+
 export async function readBytes(uri) {
   return new File(uri).bytes();
 }

@@ -11,6 +11,7 @@ import {
   launchApp,
   listSharedFiles,
   pressButton,
+  respondWith,
   selectDate,
   truncateResponse,
 } from './support';
@@ -161,6 +162,15 @@ test('shares no file after an interrupted download', async () => {
 
   expect(await screen.findByText(/^The download didn't finish/)).toBeVisible();
   expect(listSharedFiles()).toEqual([]);
+});
+
+test('says that other exports are running after a 429 response', async () => {
+  interceptRequests('GET /export.csv', respondWith(429));
+  await openExport();
+
+  await pressButton('Export CSV');
+
+  expect(await screen.findByText(/^Other exports are running/)).toBeVisible();
 });
 
 test('counts again with Try again after an error', async () => {
