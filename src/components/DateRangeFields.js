@@ -11,7 +11,6 @@ import {
   getDateRangePresets,
   setDateRangeBound,
 } from '../utils/dateRanges';
-import Button from './Button';
 import FieldError from './FieldError';
 import FilterChip from './FilterChip';
 import FilterChipRow from './FilterChipRow';
@@ -24,17 +23,24 @@ export default function DateRangeFields({ range, presetNames, errorMessage, onCh
   const { DatePicker } = usePlatform();
   const currentDate = useCurrentDate();
   const [openBoundName, setOpenBoundName] = useState(null);
+  // Selections apply to this copy, so a wheel that passes the other bound and returns restores it.
+  const [rangeAtOpen, setRangeAtOpen] = useState(null);
   const presets = presetNames.map((presetName) => getDateRangePresets(currentDate)[presetName]);
   const activePreset = findDateRangePreset(range, currentDate);
   const closePicker = () => setOpenBoundName(null);
 
-  function selectRange(selectedRange) {
+  function openPicker(boundName) {
+    setOpenBoundName(boundName);
+    setRangeAtOpen(range);
+  }
+
+  function selectPreset(preset) {
     closePicker();
-    onChange(selectedRange);
+    onChange(preset.range);
   }
 
   function selectDate(date) {
-    selectRange(setDateRangeBound(range, openBoundName, formatCalendarDate(date)));
+    onChange(setDateRangeBound(rangeAtOpen, openBoundName, formatCalendarDate(date)));
   }
 
   return (
@@ -45,7 +51,7 @@ export default function DateRangeFields({ range, presetNames, errorMessage, onCh
             key={preset.label}
             label={preset.label}
             isActive={preset.label === activePreset?.label}
-            onPress={() => selectRange(preset.range)}
+            onPress={() => selectPreset(preset)}
           />
         ))}
       </FilterChipRow>
@@ -56,24 +62,21 @@ export default function DateRangeFields({ range, presetNames, errorMessage, onCh
               label={label}
               valueText={format(parseISO(range[boundName]), 'MMM d, yyyy')}
               icon={boundName === openBoundName ? 'edit-calendar' : 'event'}
-              onPress={() => setOpenBoundName(boundName)}
+              onPress={() => openPicker(boundName)}
             />
           </View>
         ))}
       </View>
       <FieldError message={errorMessage} />
       {openBoundName && (
-        <>
-          <DatePicker
-            key={openBoundName}
-            value={parseISO(range[openBoundName])}
-            maximumDate={parseISO(currentDate)}
-            accessibilityLabel={`${BOUND_LABELS[openBoundName]} date`}
-            onSelect={selectDate}
-            onDismiss={closePicker}
-          />
-          <Button label="Close calendar" variant="text" onPress={closePicker} />
-        </>
+        <DatePicker
+          key={openBoundName}
+          value={parseISO(range[openBoundName])}
+          maximumDate={parseISO(currentDate)}
+          accessibilityLabel={`${BOUND_LABELS[openBoundName]} date`}
+          onSelect={selectDate}
+          onClose={closePicker}
+        />
       )}
     </View>
   );

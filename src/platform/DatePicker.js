@@ -1,11 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import Button from '../components/Button';
 import { COLOR_TOKENS } from '../constants/theme';
 
-function AndroidDateDialog({ value, maximumDate, onSelect, onDismiss }) {
+function AndroidDateDialog({ value, maximumDate, onSelect, onClose }) {
   const handleSelect = useEffectEvent(onSelect);
-  const handleDismiss = useEffectEvent(onDismiss);
+  const handleClose = useEffectEvent(onClose);
   const getInitialDates = useEffectEvent(() => ({ value, maximumDate }));
 
   // Runs once per mount, because a second open() would reset the user's selection.
@@ -13,9 +14,12 @@ function AndroidDateDialog({ value, maximumDate, onSelect, onDismiss }) {
     DateTimePickerAndroid.open({
       ...getInitialDates(),
       mode: 'date',
-      onValueChange: (_event, date) => handleSelect(date),
-      onDismiss: () => handleDismiss(),
-      onError: () => handleDismiss(),
+      onValueChange: (_event, date) => {
+        handleSelect(date);
+        handleClose();
+      },
+      onDismiss: () => handleClose(),
+      onError: () => handleClose(),
     });
     return () => {
       DateTimePickerAndroid.dismiss('date');
@@ -25,25 +29,28 @@ function AndroidDateDialog({ value, maximumDate, onSelect, onDismiss }) {
   return null;
 }
 
-function IosInlineCalendar({ value, maximumDate, accessibilityLabel, onSelect }) {
+function IosInlineCalendar({ value, maximumDate, accessibilityLabel, onSelect, onClose }) {
   return (
-    <DateTimePicker
-      mode="date"
-      display="inline"
-      value={value}
-      maximumDate={maximumDate}
-      accentColor={COLOR_TOKENS.brand}
-      themeVariant="light"
-      accessibilityLabel={accessibilityLabel}
-      onValueChange={(_event, date) => onSelect(date)}
-      style={styles.calendar}
-    />
+    <>
+      <DateTimePicker
+        mode="date"
+        display="inline"
+        value={value}
+        maximumDate={maximumDate}
+        accentColor={COLOR_TOKENS.brand}
+        themeVariant="light"
+        accessibilityLabel={accessibilityLabel}
+        onValueChange={(_event, date) => onSelect(date)}
+        style={styles.calendar}
+      />
+      <Button label="Close calendar" variant="text" onPress={onClose} />
+    </>
   );
 }
 
 /**
- * Mount it only while it is open. The iOS calendar has no buttons, never calls onDismiss and does
- * not report a tap on `value`, so the caller provides a way to close it.
+ * Is open while it is mounted, and calls onClose when the user has finished. On iOS, onSelect is
+ * called for every change, which includes each turn of the month and year wheels.
  */
 export default function DatePicker(props) {
   return Platform.OS === 'android' ? (

@@ -6,13 +6,7 @@ function formatInputDate(date) {
   return formatISO(date, { representation: 'date' });
 }
 
-export default function DatePicker({
-  value,
-  maximumDate,
-  accessibilityLabel,
-  onSelect,
-  onDismiss,
-}) {
+export default function DatePicker({ value, maximumDate, accessibilityLabel, onSelect, onClose }) {
   const [dateText, setDateText] = useState(formatInputDate(value));
 
   return (
@@ -20,8 +14,11 @@ export default function DatePicker({
       title="Choose a date"
       confirmLabel="OK"
       cancelLabel="Cancel"
-      onConfirm={() => onSelect(parseISO(dateText))}
-      onCancel={onDismiss}
+      onConfirm={() => {
+        onSelect(parseISO(dateText));
+        onClose();
+      }}
+      onCancel={onClose}
     >
       <input
         type="date"
