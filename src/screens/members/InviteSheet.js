@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import BottomSheet from '../../components/BottomSheet';
 import OptionRow from '../../components/OptionRow';
+import SheetScrollView from '../../components/SheetScrollView';
 import SubmitButton from '../../components/SubmitButton';
 import { useSession } from '../../context/SessionContext';
 import useFormSubmission from '../../hooks/useFormSubmission';
@@ -10,7 +11,6 @@ import { useInviteCodeCreation } from '../../hooks/useInviteCodes';
 import AccessCodePanel from './AccessCodePanel';
 import { createInviteMessage } from './accessCodeTexts';
 import { ROLE_DESCRIPTIONS } from './roleDescriptions';
-import SheetContent from './SheetContent';
 
 function InviteForm({ onCreated }) {
   const createInviteCode = useInviteCodeCreation();
@@ -44,7 +44,7 @@ export default function InviteSheet({ onClose }) {
 
   return (
     <BottomSheet title="Invite someone" onClose={onClose}>
-      <SheetContent>
+      <SheetScrollView>
         {inviteCode ? (
           <AccessCodePanel
             title={`${MEMBER_ROLE_LABELS[inviteCode.role]} invite code`}
@@ -56,7 +56,7 @@ export default function InviteSheet({ onClose }) {
         ) : (
           <InviteForm onCreated={setInviteCode} />
         )}
-      </SheetContent>
+      </SheetScrollView>
     </BottomSheet>
   );
 }

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BottomSheet from '../../components/BottomSheet';
+import SheetScrollView from '../../components/SheetScrollView';
 import { COLOR_TOKENS, SPACING_TOKENS } from '../../constants/theme';
 import AccessCodePanel from './AccessCodePanel';
 import { createResetMessage } from './accessCodeTexts';
 import MemberActions from './MemberActions';
 import MemberSummary from './MemberSummary';
-import SheetContent from './SheetContent';
 
 export default function MemberSheet({ member, onClose }) {
   const [resetCode, setResetCode] = useState(null);
 
   return (
     <BottomSheet title="Manage member" onClose={onClose}>
-      <SheetContent>
+      <SheetScrollView>
         <View style={styles.summary}>
           <MemberSummary member={member} />
         </View>
@@ -28,7 +28,7 @@ export default function MemberSheet({ member, onClose }) {
         ) : (
           <MemberActions member={member} onChanged={onClose} onResetCodeCreated={setResetCode} />
         )}
-      </SheetContent>
+      </SheetScrollView>
     </BottomSheet>
   );
 }

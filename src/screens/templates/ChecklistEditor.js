@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
-import ButtonRow from '../../components/ButtonRow';
 import { SPACING_TOKENS } from '../../constants/theme';
 import ChecklistIntroduction from './ChecklistIntroduction';
 import DraggableList from './DraggableList';
@@ -19,28 +18,18 @@ function ListFooter({ editor }) {
   return (
     <>
       {sectionCount > 0 && <SectionFooter editor={editor} sectionIndex={sectionCount - 1} />}
-      <ButtonRow>
-        <Button
-          label="Add section"
-          icon="add"
-          variant="outline"
-          onPress={() => editor.openSheet({ type: SHEET_TYPE.ADD_SECTION })}
-        />
-        {sectionCount > 1 && (
-          <Button
-            label="Reorder sections"
-            icon="swap-vert"
-            variant="outline"
-            onPress={() => editor.openSheet({ type: SHEET_TYPE.REORDER_SECTIONS })}
-          />
-        )}
-      </ButtonRow>
+      <Button
+        label="Add section"
+        icon="add"
+        variant="outline"
+        onPress={() => editor.openSheet({ type: SHEET_TYPE.ADD_SECTION })}
+      />
     </>
   );
 }
 
-/** editor and scroll come from useChecklistEditor and useChecklistScroll. header scrolls with the list. */
-export default function ChecklistEditor({ editor, scroll, header }) {
+/** editor is the result of useChecklistEditor. header scrolls with the list. */
+export default function ChecklistEditor({ editor, listRef, header }) {
   function renderRow({ item: row, drag, isActive }) {
     if (row.item) {
       return (
@@ -64,12 +53,14 @@ export default function ChecklistEditor({ editor, scroll, header }) {
 
   return (
     <DraggableList
-      {...scroll.listProps}
+      ref={listRef}
       data={editor.rows}
       renderItem={renderRow}
       onMove={editor.moveRow}
+      // Without a handler, scrollToIndex throws for a row that has not been measured yet.
+      onScrollToIndexFailed={() => {}}
       ListHeaderComponent={
-        <View {...scroll.headerProps}>
+        <View>
           {header}
           <ChecklistIntroduction editor={editor} />
           {editor.sections.length > 0 && <SectionHeader editor={editor} sectionIndex={0} />}

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import FieldError from '../../components/FieldError';
 import Notice from '../../components/Notice';
 import SectionTitle from '../../components/SectionTitle';
 import { SPACING_TOKENS } from '../../constants/theme';
 import { formatCount } from '../../utils/textFormats';
+import { SHEET_TYPE } from './sheetTypes';
 
 export default function ChecklistIntroduction({ editor }) {
   return (
@@ -20,12 +20,19 @@ export default function ChecklistIntroduction({ editor }) {
         variant="outline"
         onPress={editor.requestStandardItems}
       />
+      {editor.sections.length > 1 && (
+        <Button
+          label="Reorder sections"
+          icon="swap-vert"
+          variant="outline"
+          onPress={() => editor.openSheet({ type: SHEET_TYPE.REORDER_SECTIONS })}
+        />
+      )}
       <AppText variant="detail">
         {editor.itemCount === 0
           ? 'Start with brakes, tires, lights and the other standard items for the vehicle type, or add your own.'
-          : 'Drag to reorder. Tap an item to edit it.'}
+          : 'Drag an item by its handle, or tap it to edit it.'}
       </AppText>
-      <FieldError message={editor.error?.message} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { MAX_TEMPLATE_ITEM_COUNT } from '@rigwalk/common';
 import { randomUUID } from 'expo-crypto';
 import { addItem, addSection, removeSection, renameSection, updateItem } from './checklistEdits';
-import { moveSection } from './checklistOrder';
+import { moveElement } from './checklistOrder';
 import NameSheet from './NameSheet';
 import SectionOrderSheet from './SectionOrderSheet';
 import { SHEET_TYPE } from './sheetTypes';
@@ -40,7 +40,7 @@ export default function ChecklistSheet({ editor }) {
       return (
         <SectionOrderSheet
           sections={sections}
-          onMove={(fromIndex, toIndex) => setSections(moveSection(sections, fromIndex, toIndex))}
+          onMove={(fromIndex, toIndex) => setSections(moveElement(sections, fromIndex, toIndex))}
           onClose={closeSheet}
         />
       );

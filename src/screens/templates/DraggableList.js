@@ -18,7 +18,7 @@ function getRowId(row) {
  * keeps the row lifted and the list locked. So a drag disables the scroll gesture, and a scroll
  * that has begun anyway releases the row.
  */
-export default function DraggableList({ onMove, onScrollBeginDrag, ...listProps }) {
+export default function DraggableList({ onMove, ...listProps }) {
   const [isDragging, setIsDragging] = useState(false);
   const animatedValuesRef = useRef(null);
   const scrollCorrection = useSharedValue(0);
@@ -48,10 +48,7 @@ export default function DraggableList({ onMove, onScrollBeginDrag, ...listProps 
           onMove(from, to);
         }
       }}
-      onScrollBeginDrag={() => {
-        animatedValuesRef.current.isTouchActiveNative.set(false);
-        onScrollBeginDrag?.();
-      }}
+      onScrollBeginDrag={() => animatedValuesRef.current.isTouchActiveNative.set(false)}
       {...listProps}
     />
   );

@@ -6,7 +6,7 @@ import { COLOR_TOKENS, SIZE_TOKENS } from '../../constants/theme';
 import { SHEET_TYPE } from './sheetTypes';
 
 /** The actions on the selected item. They stay in one position while the item moves. */
-export default function ItemToolbar({ editor, scroll }) {
+export default function ItemToolbar({ editor, scrollToRow }) {
   const { rows, selectedItemId } = editor;
   const rowIndex = rows.findIndex((row) => row.id === selectedItemId);
   if (rowIndex === -1) {
@@ -15,7 +15,7 @@ export default function ItemToolbar({ editor, scroll }) {
   const { item } = rows[rowIndex];
 
   function moveSelectedItem(targetIndex) {
-    scroll.scrollToRow(rows[targetIndex]);
+    scrollToRow(targetIndex);
     editor.moveRow(rowIndex, targetIndex);
   }
 

@@ -2,14 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_LABEL_LENGTH } from '@rigwalk/common';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { ScrollView } from 'react-native';
 import * as z from 'zod';
 import BottomSheet from '../../components/BottomSheet';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import FormTextField from '../../components/FormTextField';
+import SheetScrollView from '../../components/SheetScrollView';
 import { usePlatform } from '../../context/PlatformContext';
-import useScrollContentStyle from '../../hooks/useScrollContentStyle';
 
 /**
  * Asks for the name of an item or a section and passes it, parsed by nameSchema, to onSubmit.
@@ -29,7 +28,6 @@ export default function NameSheet({
   onClose,
 }) {
   const { confirmationDialog } = usePlatform();
-  const contentStyle = useScrollContentStyle();
   const [lastAddedName, setLastAddedName] = useState(null);
   const { control, getValues, handleSubmit, setValue } = useForm({
     resolver: zodResolver(z.object({ name: nameSchema })),
@@ -63,7 +61,7 @@ export default function NameSheet({
 
   return (
     <BottomSheet title={title} onClose={requestClose}>
-      <ScrollView contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled">
+      <SheetScrollView>
         <FormTextField
           control={control}
           name="name"
@@ -82,7 +80,7 @@ export default function NameSheet({
           )}
           <Button label={submitLabel} onPress={submitAndClose} />
         </ButtonRow>
-      </ScrollView>
+      </SheetScrollView>
     </BottomSheet>
   );
 }

@@ -55,6 +55,7 @@ export default function SectionOrderSheet({ sections, onMove, onClose }) {
         />
       </GestureHandlerRootView>
       <View style={[contentStyle, styles.footer]}>
+        <AppText variant="detail">Drag a section by its handle. Its items move with it.</AppText>
         <Button label="Done" onPress={onClose} />
       </View>
     </BottomSheet>

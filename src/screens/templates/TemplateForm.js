@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import SubmitButton from '../../components/SubmitButton';
 import useUnsavedChangesGuard from '../../hooks/useUnsavedChangesGuard';
@@ -13,7 +14,6 @@ import TemplateFields from './TemplateFields';
 import { templateFormSchema } from './templateFormSchema';
 import { createFormValues } from './templateFormValues';
 import useChecklistEditor from './useChecklistEditor';
-import useChecklistScroll from './useChecklistScroll';
 import useTemplateSubmission from './useTemplateSubmission';
 import VersionConflictSheet from './VersionConflictSheet';
 
@@ -27,38 +27,34 @@ export default function TemplateForm({ title, template }) {
     defaultValues: createFormValues(baseTemplate),
   });
   const editor = useChecklistEditor(form);
-  const scroll = useChecklistScroll();
+  const listRef = useRef(null);
   const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
 
   const { submission, conflictSheetProps } = useTemplateSubmission(form, baseTemplate, () => {
     disableGuard();
     showSuccessToast('Template saved');
-    navigation.goBack();
+    // The member can leave the screen during a slow request.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
 
-  function scrollToFirstError() {
-    const isInvalid = (path) => form.getFieldState(path).invalid;
-    const invalidSection = editor.sections.find((_, index) => isInvalid(`sections.${index}`));
-    const invalidRow = editor.rows.find((row) => row.id === invalidSection?.id);
-
-    if (isInvalid('name')) {
-      scroll.scrollToTop();
-    } else if (invalidRow) {
-      scroll.scrollToRow(invalidRow);
-    } else if (isInvalid('sections')) {
-      scroll.scrollToFirstSection();
-    }
+  function scrollToRow(index) {
+    listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
   }
 
   async function submitForm() {
     editor.clearSelection();
     await submission.submitForm();
-    scrollToFirstError();
+    if (form.getFieldState('name').invalid) {
+      listRef.current?.scrollToOffset({ offset: 0 });
+    }
   }
 
   const actionBar = (
     <>
-      <ItemToolbar editor={editor} scroll={scroll} />
+      <ItemToolbar editor={editor} scrollToRow={scrollToRow} />
+      {editor.errorMessage && <Notice severity="error" message={editor.errorMessage} />}
       <SubmitButton label="Save" submission={submission} onPress={submitForm} />
     </>
   );
@@ -67,7 +63,7 @@ export default function TemplateForm({ title, template }) {
     <Screen title={title} actionBar={actionBar}>
       <ChecklistEditor
         editor={editor}
-        scroll={scroll}
+        listRef={listRef}
         header={
           <TemplateFields
             control={form.control}

@@ -1,9 +1,8 @@
-import { ScrollView } from 'react-native';
 import AppText from '../../components/AppText';
 import BottomSheet from '../../components/BottomSheet';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import useScrollContentStyle from '../../hooks/useScrollContentStyle';
+import SheetScrollView from '../../components/SheetScrollView';
 import { formatCount } from '../../utils/textFormats';
 
 function describeLatestTemplate({ name, archived, version, items }) {
@@ -13,11 +12,9 @@ function describeLatestTemplate({ name, archived, version, items }) {
 }
 
 export default function VersionConflictSheet({ latestTemplate, onSaveCopy, onReplace, onClose }) {
-  const contentStyle = useScrollContentStyle();
-
   return (
     <BottomSheet title="This template has changed" onClose={onClose}>
-      <ScrollView contentContainerStyle={contentStyle}>
+      <SheetScrollView>
         <Notice severity="warning" message={describeLatestTemplate(latestTemplate)} />
         <AppText>
           Your changes are not saved yet. Save them as a copy to keep both, or replace the other
@@ -26,7 +23,7 @@ export default function VersionConflictSheet({ latestTemplate, onSaveCopy, onRep
         <Button label="Save as a copy" onPress={onSaveCopy} />
         <Button label="Replace with my changes" variant="outline" onPress={onReplace} />
         <Button label="Keep editing" variant="text" onPress={onClose} />
-      </ScrollView>
+      </SheetScrollView>
     </BottomSheet>
   );
 }

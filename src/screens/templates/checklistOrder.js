@@ -1,4 +1,4 @@
-function moveElement(elements, fromIndex, toIndex) {
+export function moveElement(elements, fromIndex, toIndex) {
   const movedElements = [...elements];
   const [element] = movedElements.splice(fromIndex, 1);
   movedElements.splice(toIndex, 0, element);
@@ -32,8 +32,4 @@ export function moveItem(sections, fromRowIndex, toRowIndex) {
     }
   }
   return sections.map((section, index) => ({ ...section, items: itemGroups[index] }));
-}
-
-export function moveSection(sections, fromIndex, toIndex) {
-  return moveElement(sections, fromIndex, toIndex);
 }

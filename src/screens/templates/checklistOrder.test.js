@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { listItems } from './checklistEdits';
-import { listRows, moveItem, moveSection } from './checklistOrder';
+import { listRows, moveItem, moveElement } from './checklistOrder';
 
 const PROPERTY_OPTIONS = { seed: 39611, numRuns: 300 };
 
@@ -92,16 +92,16 @@ describe('moveItem', () => {
   });
 });
 
-describe('moveSection', () => {
+describe('moveElement', () => {
   test('puts the section, with its items, at toIndex', () => {
     assertProperty(sectionMoveArbitrary, ({ sections, fromIndex, toIndex }) => {
-      expect(moveSection(sections, fromIndex, toIndex)[toIndex]).toEqual(sections[fromIndex]);
+      expect(moveElement(sections, fromIndex, toIndex)[toIndex]).toEqual(sections[fromIndex]);
     });
   });
 
   test('keeps every other section in order', () => {
     assertProperty(sectionMoveArbitrary, ({ sections, fromIndex, toIndex }) => {
-      const movedSections = moveSection(sections, fromIndex, toIndex);
+      const movedSections = moveElement(sections, fromIndex, toIndex);
 
       expect(movedSections.toSpliced(toIndex, 1)).toEqual(sections.toSpliced(fromIndex, 1));
     });

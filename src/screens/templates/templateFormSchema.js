@@ -1,20 +1,19 @@
 import { templateCreationSchema, templateItemSchema } from '@rigwalk/common';
 import * as z from 'zod';
 
-const DUPLICATE_SECTION_MESSAGE = 'Another section has this name';
-
 function hasSectionName(sections, name) {
   return sections.some((section) => section.name.toLowerCase() === name.toLowerCase());
 }
 
-function reportDuplicateNames(sections, context) {
-  sections.forEach(({ name }, index) => {
+// The API stores a section only as a name on each item. It would drop an empty section and merge
+// two sections of one name, so the form refuses both.
+function validateSections(sections, context) {
+  sections.forEach(({ name, items }, index) => {
+    if (items.length === 0) {
+      context.addIssue(`Add an item to “${name}”, or remove that section`);
+    }
     if (hasSectionName(sections.slice(0, index), name)) {
-      context.addIssue({
-        code: 'custom',
-        path: [index, 'name'],
-        message: DUPLICATE_SECTION_MESSAGE,
-      });
+      context.addIssue(`Two sections are named “${name}”. Rename one`);
     }
   });
 }
@@ -28,23 +27,18 @@ export const itemLabelSchema = templateItemSchema.shape.label;
 export function createSectionNameSchema(otherSections) {
   return templateItemSchema.shape.section.refine(
     (name) => !hasSectionName(otherSections, name),
-    DUPLICATE_SECTION_MESSAGE,
+    'Another section has this name',
   );
 }
 
-// The API stores a section only as a name on each item. It would drop an empty section and merge
-// two sections of one name, so the form refuses both.
+const sectionSchema = z.object({
+  name: templateItemSchema.shape.section,
+  items: z.array(templateItemSchema.omit({ section: true })),
+});
 const sectionsSchema = z
-  .array(
-    z.object({
-      name: templateItemSchema.shape.section,
-      items: z
-        .array(templateItemSchema.omit({ section: true }))
-        .min(1, 'Add an item to this section, or remove it'),
-    }),
-  )
+  .array(sectionSchema)
   .min(1, 'Add at least one item')
-  .superRefine(reportDuplicateNames);
+  .superRefine(validateSections);
 
 /** Parses the editor's values into the body of POST /templates. */
 export const templateFormSchema = templateCreationSchema

@@ -81,7 +81,7 @@ export default function useChecklistEditor({ control, getValues }) {
     sections,
     setSections,
     rows,
-    error,
+    errorMessage: error?.message,
     itemCount: listItems(sections).length,
     selectedItemId,
     toggleSelection,
