@@ -1,11 +1,12 @@
 import { ITEM_RESULT, ITEM_RESULT_LABELS } from '@rigwalk/common';
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import ChoiceGroup from '../../components/ChoiceGroup';
 import IconButton from '../../components/IconButton';
 import { COLOR_TOKENS } from '../../constants/theme';
 import createOptions from '../../utils/createOptions';
+import { changeItemResult } from './defectRepeats';
 import ItemCard from './ItemCard';
 
 const SELECTED_RESULT_STYLES = {
@@ -25,13 +26,22 @@ function ChecklistItem({ control, path, inspectionId, createViewRef }) {
   const controller = useController({ control, name: path });
   const { value: item, onChange } = controller.field;
   const [isNoteRequested, setIsNoteRequested] = useState(false);
+  const noteRef = useRef(null);
+
+  // A note field that is not mounted yet gets the focus through autoFocus.
+  function focusNote() {
+    setIsNoteRequested(true);
+    noteRef.current?.focus();
+  }
 
   function setResult(result) {
-    if (result !== ITEM_RESULT.DEFECT) {
+    if (result === ITEM_RESULT.DEFECT) {
+      focusNote();
+    } else {
+      setIsNoteRequested(false);
       Keyboard.dismiss();
     }
-    setIsNoteRequested(result === ITEM_RESULT.DEFECT);
-    onChange({ ...item, result, duplicate_of_defect_id: null });
+    onChange(changeItemResult(item, result));
   }
 
   // A second tap clears the answer of an optional item.
@@ -50,11 +60,13 @@ function ChecklistItem({ control, path, inspectionId, createViewRef }) {
       controller={controller}
       title={item.item_label}
       isNoteRequested={isNoteRequested}
+      // onFocus keeps an optional note mounted when the driver deletes all of its text.
+      noteProps={{ ref: noteRef, onFocus: () => setIsNoteRequested(true) }}
       headerButton={
         <IconButton
           icon="edit-note"
           accessibilityLabel={`Add note for ${item.item_label}`}
-          onPress={() => setIsNoteRequested(true)}
+          onPress={focusNote}
         />
       }
     >

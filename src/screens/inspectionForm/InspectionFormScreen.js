@@ -52,7 +52,7 @@ export default function InspectionFormScreen({ route }) {
     draft,
     knownMileage,
     signOffDefectIds,
-    onProblem: scrollToPath,
+    scrollToPath,
   });
   const { additionalItemIds, addItem, removeItem, repeatDefect } = useDefectItems(form);
   // On Android, deactivation rejects when the system has already destroyed the activity.

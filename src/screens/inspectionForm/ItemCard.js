@@ -7,12 +7,13 @@ import IconRow from '../../components/IconRow';
 import PhotoSourceButtons from '../../components/PhotoSourceButtons';
 import TextField from '../../components/TextField';
 import { SPACING_TOKENS } from '../../constants/theme';
+import { changeItemText } from './defectRepeats';
 import FormCard from './FormCard';
 import ItemPhoto from './ItemPhoto';
 
 /**
  * The title, note and photo of an item. controller is the item's useController result. headerButton
- * appears beside the camera button, and children appear above the note.
+ * appears beside the camera button, and children appear above the note. noteProps go to its field.
  */
 export default function ItemCard({
   ref,
@@ -20,6 +21,7 @@ export default function ItemCard({
   controller,
   title,
   isNoteRequested = false,
+  noteProps,
   headerButton,
   children,
 }) {
@@ -68,14 +70,18 @@ export default function ItemCard({
           placeholder={isDefect ? 'What is wrong?' : 'Note (optional)'}
           value={item.note}
           errorMessage={error?.note?.message}
-          onChangeText={(note) => onChange({ ...item, note })}
+          onChangeText={(note) => onChange(changeItemText(item, { note }))}
           maxLength={MAX_NOTE_LENGTH}
           autoFocus={isNoteRequested}
           multiline
+          {...noteProps}
         />
       )}
       {item.duplicate_of_defect_id && (
-        <IconRow icon="history" text="Reported before and still not fixed" />
+        <IconRow
+          icon="history"
+          text="Still not fixed. If you change the note, it becomes a new defect."
+        />
       )}
       <ItemPhoto
         inspectionId={inspectionId}

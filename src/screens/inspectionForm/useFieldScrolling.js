@@ -1,5 +1,5 @@
 import { useCallback, useRef } from 'react';
-import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 // In the order of the screen.
 const FIELD_NAMES = [
@@ -33,8 +33,9 @@ export function useFieldScrolling() {
     [],
   );
 
-  function scrollToPath(path) {
-    Keyboard.dismiss();
+  async function scrollToPath(path) {
+    // While the keyboard closes, the scroll view can set its own offset, which cancels scrollTo.
+    await KeyboardController.dismiss();
     viewsByPathRef.current
       .get(path)
       ?.measureLayout(contentRef.current, (_left, top) =>

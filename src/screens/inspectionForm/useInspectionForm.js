@@ -19,22 +19,21 @@ const DISCARD_CONFIRMATION = {
   isDestructive: true,
 };
 
-/** onProblem receives the path of the first field that stops a submission. */
-export default function useInspectionForm({ draft, knownMileage, signOffDefectIds, onProblem }) {
+/** scrollToPath receives the path of the first field that stops a submission. */
+export default function useInspectionForm({ draft, knownMileage, signOffDefectIds, scrollToPath }) {
   const navigation = useNavigation();
   const { confirmationDialog } = usePlatform();
   const { draftEditor, recordStorage, submissionQueue } = useSyncServices();
 
+  function validateValues(...resolverArguments) {
+    const photoItemIds = Object.keys(recordStorage.getRecord(draft.id)?.photos ?? {});
+    const resolver = zodResolver(createFormSchema({ signOffDefectIds, photoItemIds }));
+    return resolver(...resolverArguments);
+  }
+
   const form = useForm({
     defaultValues: draft.values,
-    resolver: (values, context, options) => {
-      const photoItemIds = Object.keys(recordStorage.getRecord(draft.id)?.photos ?? {});
-      return zodResolver(createFormSchema({ signOffDefectIds, photoItemIds }))(
-        values,
-        context,
-        options,
-      );
-    },
+    resolver: validateValues,
     shouldFocusError: false,
   });
   const autosave = useAutosave(form, draft.id);
@@ -54,7 +53,7 @@ export default function useInspectionForm({ draft, knownMileage, signOffDefectId
 
   async function signDraft() {
     if (!(await confirmOdometer())) {
-      onProblem('odometer');
+      scrollToPath('odometer');
       return;
     }
     await draftEditor.signDraft(draft.id, form.getValues());
@@ -63,8 +62,12 @@ export default function useInspectionForm({ draft, knownMileage, signOffDefectId
     navigation.replace('InspectionDetail', { inspectionId: draft.id, isReceipt: true });
   }
 
+  function showFirstError(errors) {
+    scrollToPath(findFirstErrorPath(errors));
+  }
+
   const [submitForm, isSubmitting] = useAsyncAction(
-    () => form.handleSubmit(signDraft, (errors) => onProblem(findFirstErrorPath(errors)))(),
+    form.handleSubmit(signDraft, showFirstError),
     showStorageFailureToast,
   );
 
