@@ -1,13 +1,26 @@
 import { VEHICLE_TYPE } from '@rigwalk/common';
 
-const UNIT_NOUNS = ['Unit', 'Vehicle', 'Truck', 'Tractor', 'Bus', 'Equipment', 'Equip', 'Asset'];
+const VEHICLE_NOUNS = ['Vehicle', 'Truck', 'Tractor', 'Bus', 'Equipment', 'Equip', 'Asset'];
 
 // When two columns name one field, the column with the earlier alias is read.
 const HEADER_ALIASES = {
   unit_number: [
-    ...UNIT_NOUNS.flatMap((noun) => [`${noun} Number`, `${noun} ID`, noun]),
+    'Unit Number',
+    'Unit ID',
+    'Vehicle Number',
     'Fleet Number',
+    'Truck Number',
+    'Tractor Number',
+    'Bus Number',
+    'Unit',
+    'Equipment Number',
+    'Equip Number',
+    'Asset Number',
+    ...VEHICLE_NOUNS.map((noun) => `${noun} ID`),
+    ...VEHICLE_NOUNS,
     'Trailer Number',
+    'Trailer ID',
+    'Trailer',
     'Vehicle Name',
   ],
   make: ['Make', 'Vehicle Make', 'Manufacturer'],
@@ -22,6 +35,7 @@ const HEADER_ALIASES = {
     'Plate Number',
     'License',
     'License Number',
+    'Lic Plate',
   ],
   vehicle_type: ['Vehicle Type', 'Unit Type', 'Equipment Type', 'Asset Type', 'Body Type', 'Type'],
   current_mileage: [
@@ -34,6 +48,7 @@ const HEADER_ALIASES = {
     'Mileage',
     'Miles',
   ],
+  mileage_unit: ['Odometer Unit', 'Odometer Units', 'Mileage Unit', 'Meter Unit', 'Meter Units'],
 };
 
 // "Truck", "Flatbed" and "Tanker" are absent because each names more than one type.

@@ -16,8 +16,12 @@ const MISSING_VALUE_PATTERN = /^([-–—?]+|n\/a|null|none)$/i;
 const SPREADSHEET_ERROR_PATTERN = /^#(#+|n\/a|name\?|(ref|value|num|null|div\/0)!)$/i;
 // A spreadsheet saves a long number as "1.2E+5", which loses its last digits.
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
-// "120.450" is 120450 with a European separator, or 120 and a fraction.
-const AMBIGUOUS_NUMBER_PATTERN = /^\d{1,3}\.\d{3}$/;
+// A spreadsheet reads the unit numbers 12-5 and 1-35 as dates, and saves "5-Dec" and "Jan-35".
+const MONTH_NAMES = 'Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec';
+const SHORT_DATE_PATTERN = new RegExp(`^(\\d\\d?-(${MONTH_NAMES})|(${MONTH_NAMES})-\\d\\d)$`);
+// In "120.450" and "120,45", the locale decides whether the separator starts a fraction.
+const AMBIGUOUS_SEPARATOR_PATTERN = /^\d{1,3}\.\d{3}\b|,\d\d?$/;
+const NON_MILE_UNIT_PATTERN = /\d ?(kms?|kilomet(er|re)s?|hrs?|hours?)$/i;
 
 /** Returns text in quotation marks, shortened for a message. */
 export function quoteCell(text) {
@@ -50,7 +54,7 @@ function parseWithSchema(schema, value, problem) {
 }
 
 function parseYear(text) {
-  const problem = `is not a year from ${MIN_VEHICLE_YEAR} to ${getMaxVehicleYear()}`;
+  const problem = `is not a four-digit year from ${MIN_VEHICLE_YEAR} to ${getMaxVehicleYear()}`;
   return parseWithSchema(vehicleFields.year, parseWholePart(text), problem);
 }
 
@@ -60,9 +64,12 @@ function parseVin(text) {
 }
 
 function parseMileage(text) {
-  const numberText = text.replace(/ ?(mi\.?|miles)$/i, '');
-  if (AMBIGUOUS_NUMBER_PATTERN.test(numberText)) {
-    return { problem: 'can be read two ways (write whole miles, without the period)' };
+  if (NON_MILE_UNIT_PATTERN.test(text)) {
+    return { problem: 'is not in miles' };
+  }
+  const numberText = text.replace(/ ?(mi\.?|miles?)$/i, '');
+  if (AMBIGUOUS_SEPARATOR_PATTERN.test(numberText)) {
+    return { problem: 'has an unclear period or comma (write whole miles with digits only)' };
   }
   const problem = `is not a number of miles from 0 to ${formatInteger(MAX_MILEAGE)}`;
   return parseWithSchema(mileageSchema, parseWholePart(numberText), problem);
@@ -92,6 +99,9 @@ export function parseCell(field, text) {
   }
   if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {
     return { problem: 'was shortened by a spreadsheet (format the column as Text and retype it)' };
+  }
+  if (SHORT_DATE_PATTERN.test(text)) {
+    return { problem: 'was turned into a date (format the column as Text and retype it)' };
   }
   return FIELD_PARSERS[field]?.(text) ?? parseWithSchema(vehicleFields[field], text);
 }

@@ -32,7 +32,7 @@ describe('columns', () => {
     ['Replacement Year', null],
     ['constructor', null],
   ])('maps the header %s to %s', async (header, field) => {
-    const { columns } = await parseLines(`${header},Fleet Number`, '1,1');
+    const { columns } = await parseLines(`${header},Vehicle Name`, '1,1');
 
     expect(columns[0]).toEqual({ header, field });
   });
@@ -42,6 +42,17 @@ describe('columns', () => {
 
     expect(result.vehicles[0].unit_number).toBe('101');
     expect(result.warnings).toEqual([matchEntry(1, /"Vehicle ID" \(column 1\) is ignored/)]);
+  });
+
+  test.each([
+    ['Fleet Number', 'Vehicle'],
+    ['Asset ID', 'Vehicle'],
+    ['Vehicle Number', 'Unit'],
+    ['Unit', 'Vehicle ID'],
+  ])('reads the unit number from %s, not from %s', async (expectedHeader, otherHeader) => {
+    const { vehicles } = await parseLines(`${otherHeader},${expectedHeader}`, '2019 Ford,101');
+
+    expect(vehicles[0].unit_number).toBe('101');
   });
 });
 
@@ -71,12 +82,9 @@ describe('cells', () => {
   test.each([
     ['Year', '0', { year: null }],
     ['Year', '1975', { year: null }],
+    ['Year', '19', { year: null }],
     ['VIN', '12345', { vin: null }],
     ['Plate', '1.23E+11', { plate: null }],
-    ['Mileage', '120.450', { current_mileage: 0 }],
-    ['Mileage', '1.045.200', { current_mileage: 0 }],
-    ['Mileage', '1204,5', { current_mileage: 0 }],
-    ['Mileage', '120450 km', { current_mileage: 0 }],
     ['Mileage', '-5', { current_mileage: 0 }],
     ['Mileage', '2000001', { current_mileage: 0 }],
     ['Make', '#N/A', { make: 'Unknown' }],
@@ -89,6 +97,31 @@ describe('cells', () => {
       vehicles: [expectedFields],
       warnings: [{ row_number: 2, message: expect.stringContaining(`${header} "${cell}"`) }],
     });
+  });
+
+  test.each([
+    ['120.450', /period or comma/],
+    ['1.045.200', /period or comma/],
+    ['1204,5', /period or comma/],
+    ['120450 km', /not in miles/],
+  ])('leaves the mileage %s empty and names the cause', async (cell, expectedPattern) => {
+    const result = await parseLines('Unit;Mileage', `101;${cell}`);
+
+    expect(result).toMatchObject({
+      vehicles: [{ current_mileage: 0 }],
+      warnings: [matchEntry(2, expectedPattern)],
+    });
+  });
+
+  test.each([
+    ['mi', 900],
+    ['', 900],
+    ['km', 0],
+    ['Hours', 0],
+  ])('reads the odometer 900 with the unit "%s" as %i miles', async (unit, expectedMileage) => {
+    const { vehicles } = await parseLines('Unit,Odometer,Odometer Unit', `101,900,${unit}`);
+
+    expect(vehicles[0].current_mileage).toBe(expectedMileage);
   });
 
   test.each(['01035', ' 01035 ', '="01035"', "'01035", '\u200B01035'])(
@@ -104,6 +137,8 @@ describe('cells', () => {
     ['', /missing/],
     ['#REF!', /spreadsheet error/],
     ['1.2E+5', /shortened by a spreadsheet/],
+    ['5-Dec', /turned into a date/],
+    ['Jan-35', /turned into a date/],
     ['A'.repeat(21), /20 characters or fewer/],
     ['10\0', /unsupported character/],
   ])('rejects a row with the unit number %j', async (cell, expectedPattern) => {
@@ -124,17 +159,30 @@ describe('rows', () => {
     });
   });
 
-  test.each(['Unit,Mileage', 'Total,900', 'Grand total:,900', '1 vehicles,', 'Page 1 of 2'])(
-    'ignores the row "%s" with a warning',
-    async (line) => {
-      const result = await parseLines('Unit,Mileage', '101,900', line);
+  test.each([
+    'Unit,Mileage',
+    'Total,900',
+    'Grand total:,900',
+    'Yard 2 Total,900',
+    'Total (1),900',
+    'Record Count: 1',
+    '1 vehicles,',
+    'Page 1 of 2',
+    'End of report',
+  ])('ignores the row "%s" with a warning', async (line) => {
+    const result = await parseLines('Unit,Mileage', '101,900', line);
 
-      expect(result).toMatchObject({
-        vehicles: [{ unit_number: '101' }],
-        warnings: [matchEntry(3, /ignored/)],
-      });
-    },
-  );
+    expect(result).toMatchObject({
+      vehicles: [{ unit_number: '101' }],
+      warnings: [matchEntry(3, /ignored/)],
+    });
+  });
+
+  test('warns about a row that may be a group heading', async () => {
+    const { warnings } = await parseLines('Unit,Make', 'North Yard,', '101,', 'Big Red,Mack');
+
+    expect(warnings).toEqual([matchEntry(2, /If it is a heading/)]);
+  });
 
   test.each(['101,120,450,ABC123', '101,120,450,'])(
     'uses only the unit number of the shifted row "%s"',

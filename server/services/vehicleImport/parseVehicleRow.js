@@ -18,11 +18,15 @@ const OPTIONAL_FIELDS = [
   { field: 'current_mileage', label: 'Mileage', defaultValue: 0, defaultText: 'left empty' },
 ];
 
+// A group heading or a total has none of these.
+const DESCRIPTION_FIELDS = ['make', 'model', 'year', 'vin', 'plate', 'vehicle_type'];
+
 // The first cell of a row that a report adds below or between its vehicles.
 const FOOTER_PATTERNS = [
-  /^(grand |sub-?)?totals?( (vehicles|units|count|miles|mileage))?($|:| \d)/i,
+  /\b(sub)?totals?( (vehicles|units|fleet|count|miles|mileage))?($|:| \(?\d| for )/i,
   /^\(?[\d,]+ (vehicles|units|rows|records)\b/i,
-  /^(page \d|(generated|printed|exported)\b|(source|notes?|count):)/i,
+  /^(page \d|(average|end of report|generated|printed|exported)\b)/i,
+  /^(source|notes?|(record )?count):/i,
 ];
 
 function isFooter(text) {
@@ -45,11 +49,26 @@ function hasShiftedCells(cells, { columnCount, columnIndexes }) {
   return extraCells.some((cell) => cell.trim()) || (extraCells.length > 0 && isMileageSplit);
 }
 
-function parseOptionalFields(cells, columnIndexes) {
+/** Returns the normalized text of each field that has a column. A mileage includes its unit. */
+function readFieldTexts(cells, columnIndexes) {
+  const { mileage_unit, ...texts } = Object.fromEntries(
+    Object.entries(columnIndexes).map(([field, index]) => [field, normalizeCell(cells[index])]),
+  );
+  if (texts.current_mileage && mileage_unit) {
+    texts.current_mileage += ` ${mileage_unit}`;
+  }
+  return texts;
+}
+
+function isPossibleHeading(texts) {
+  return !/\d/.test(texts.unit_number) && DESCRIPTION_FIELDS.every((field) => !texts[field]);
+}
+
+function parseOptionalFields(texts) {
   const fields = {};
   const warnings = [];
   for (const { field, label, defaultValue, defaultText } of OPTIONAL_FIELDS) {
-    const text = normalizeCell(cells[columnIndexes[field]]);
+    const text = texts[field];
     const { value, problem } = text ? parseCell(field, text) : {};
     fields[field] = value ?? defaultValue;
     if (problem) {
@@ -60,7 +79,8 @@ function parseOptionalFields(cells, columnIndexes) {
 }
 
 function parseVehicle(cells, columnIndexes) {
-  const unitText = normalizeCell(cells[columnIndexes.unit_number]);
+  const texts = readFieldTexts(cells, columnIndexes);
+  const unitText = texts.unit_number;
   if (!unitText) {
     return { error: 'The unit number is missing.' };
   }
@@ -68,7 +88,12 @@ function parseVehicle(cells, columnIndexes) {
   if (problem) {
     return { error: `Unit number ${quoteCell(unitText)} ${problem}.` };
   }
-  const { fields, warnings } = parseOptionalFields(cells, columnIndexes);
+  const { fields, warnings } = parseOptionalFields(texts);
+  if (isPossibleHeading(texts)) {
+    warnings.push(
+      `${quoteCell(unitText)} is read as a unit number. If it is a heading or total, remove this row.`,
+    );
+  }
   return { vehicle: { unit_number: value, ...fields }, warnings };
 }
 

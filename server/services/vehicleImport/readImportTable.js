@@ -13,6 +13,8 @@ const MAX_LINE_LENGTH = 100_000;
 const OVERLONG_LINE_PATTERN = new RegExp(`^.{${MAX_LINE_LENGTH + 1}}`, 'm');
 // The first four bytes of a ZIP archive (.xlsx, .ods, .numbers) and of an .xls file.
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
+// These unit_number headers are also values of a type column, so alone they do not mark a header.
+const TYPE_NAME_PATTERN = /^(truck|tractor|trailer|bus|equipment)$/i;
 const SAVE_AS_CSV_HINT =
   'In your spreadsheet, use Save As, choose CSV UTF-8, and import that file.';
 
@@ -42,6 +44,12 @@ function parseRows(text, delimiter, maxRowCount) {
   return Papa.parse(text, { delimiter, newline: '\n', preview: maxRowCount, fastMode: false });
 }
 
+function findNamedFields(cells) {
+  const headers = cells.filter((cell) => matchHeader(cell).field);
+  const isVehicleRow = headers.every((header) => TYPE_NAME_PATTERN.test(header.trim()));
+  return new Set(isVehicleRow ? [] : headers.map((header) => matchHeader(header).field));
+}
+
 /**
  * The header is the row, split by the delimiter, that names the most fields. Papa Parse's own
  * delimiter detection compares row lengths, which a title or a `sep=` line makes unreliable.
@@ -53,7 +61,7 @@ function findHeader(text) {
       delimiter,
       rowIndex,
       cells,
-      fields: new Set(cells.map((cell) => matchHeader(cell).field).filter(Boolean)),
+      fields: findNamedFields(cells),
     })),
   );
   const [header] = candidates.sort(

@@ -53,6 +53,7 @@ test.each([
   ['an .xlsx workbook', Buffer.from('504b03041400', 'hex'), /workbook.*CSV UTF-8/],
   ['an .xls workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), /workbook/],
   ['a file with no unit column', 'Vehicle\nMake,Model\nFord,F-150\n', /no unit number column/],
+  ['a file with no header', '101,Truck,Ford\n102,Van,Ford\n', /no unit number column/],
   ['a header without rows', 'Unit,Make\n', /no vehicles/],
   ['an unclosed quote', 'Unit,Make\n101,Ford\n102,"Ram\n103,GMC\n', /Row 3 .*quotation mark/],
   ['text after a closing quote', 'Unit,Make\n101,"Big" Red\n102,"Ram"\n', /Row 2 .*quotation mark/],

@@ -13,6 +13,7 @@ const FIELD_LABELS = {
   vin: 'VIN',
   plate: 'Plate',
   current_mileage: 'Mileage',
+  mileage_unit: 'Mileage unit',
 };
 
 function ColumnRow({ header, field }) {
