@@ -6,7 +6,7 @@ import IconRow from './IconRow';
 /** What the deletion of an account erases and keeps. */
 export default function DeletionEffects({ includesOrganization = false }) {
   const reportText = includesOrganization
-    ? "All of the organization's reports and photos are erased."
+    ? "All of the organization's reports and photos are erased, including unsent ones on drivers' phones."
     : `Reports you signed stay with the organization and show “${DELETED_MEMBER_NAME}”.`;
 
   return (
