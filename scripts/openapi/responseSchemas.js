@@ -181,6 +181,7 @@ export const ItemResult = z.object({
       reported_at: timestamp,
       resolution_type: z.enum(RESOLUTION_TYPE).nullable(),
       resolution_note_amended_at: timestamp.nullable(),
+      earlier_resolution_notes: z.array(text),
       mechanic_name: text.nullable(),
       resolved_at: timestamp.nullable(),
       resolved_by: id.nullable(),

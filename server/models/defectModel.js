@@ -14,12 +14,15 @@ const DRIVER_COLUMNS = `
   ) AS occurrence_count,
   resolution_type, resolution_note, format_timestamp(resolved_at) AS resolved_at`;
 
+// photo_key is that of the first report or, when it has none, of a repeat.
 const ADMIN_COLUMNS = `
   ${DRIVER_COLUMNS}, defects.inspection_id,
   (SELECT driver_name FROM inspections WHERE id = defects.inspection_id) AS driver_name,
   (
-    SELECT key FROM photos
-    WHERE inspection_id = defects.inspection_id AND item_result_id = defects.id
+    SELECT key FROM defect_occurrences JOIN photos USING (inspection_id, item_result_id)
+    WHERE defect_id = defects.id AND key IS NOT NULL
+    ORDER BY item_result_id = defects.id DESC, key
+    LIMIT 1
   ) AS photo_key,
   mechanic_name, resolution_signature_name, format_timestamp(acknowledged_at) AS acknowledged_at,
   acknowledgment_signature_name`;
@@ -92,7 +95,9 @@ export function markDefectResolved(pool, { defectId, vehicleId, memberId, resolu
 /** A note equal to the stored one is not recorded as an amendment. */
 export async function updateResolutionNote(database, { defectId, resolutionNote }) {
   await database.query(
-    `UPDATE defects SET resolution_note = $2, resolution_note_amended_at = now()
+    `UPDATE defects
+     SET resolution_note = $2, resolution_note_amended_at = now(),
+       earlier_resolution_notes = array_append(earlier_resolution_notes, resolution_note)
      WHERE id = $1 AND resolution_note <> $2`,
     [defectId, resolutionNote],
   );

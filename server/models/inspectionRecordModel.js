@@ -14,7 +14,7 @@ export const PHOTO_COLUMNS = 'item_result_id, key, status';
 export const DEFECT_HISTORY_COLUMNS = `
   defects.id AS defect_id, defects.status AS defect_status,
   format_timestamp(reported_at) AS reported_at,
-  resolution_type, resolution_note,
+  resolution_type, resolution_note, earlier_resolution_notes,
   format_timestamp(resolution_note_amended_at) AS resolution_note_amended_at,
   mechanic_name, format_timestamp(resolved_at) AS resolved_at,
   resolved_by, resolution_signature_name, resolution_statement,

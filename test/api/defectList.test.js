@@ -101,6 +101,17 @@ describe('with one defect in each status', () => {
   });
 });
 
+test('has the photo of a repeat when the first report has none', async () => {
+  const defect = await reportVehicleDefect();
+  const repeat = await reportVehicleDefect({
+    resultFields: { duplicate_of_defect_id: defect.id, has_photo: true },
+  });
+
+  const photo_key = await uploadTestPhoto(driverClient, repeat);
+
+  expect(await listAllItems(adminClient, '/defects')).toMatchObject([{ photo_key }]);
+});
+
 test('filters by vehicle', async () => {
   const otherVehicle = await createTestVehicle(adminClient);
   await reportVehicleDefect({ vehicle_id: otherVehicle.id });

@@ -106,6 +106,24 @@ describe('GET /inspections/:id/report.pdf', () => {
     );
   });
 
+  test.each(['张伟', 'ਗੁਰਮੀਤ'])('prints the signature %s in a font of its script', async (name) => {
+    const inspection = await submitInspection(driverClient, {
+      vehicle_id: vehicle.id,
+      signature_name: name,
+    });
+
+    expect(await readReportText(inspection.id)).toContain(`Driver’s signature ${name}`);
+  });
+
+  test('prints the name of an emoji', async () => {
+    const inspection = await submitInspection(driverClient, {
+      vehicle_id: vehicle.id,
+      remarks: 'Brakes 👍🏽, lights ⚠️',
+    });
+
+    expect(await readReportText(inspection.id)).toContain('Brakes [thumbs up], lights [warning]');
+  });
+
   test('marks the missing signatures of an open defect', async () => {
     const defect = await reportDefect(driverClient, { vehicle_id: vehicle.id });
 
@@ -114,7 +132,7 @@ describe('GET /inspections/:id/report.pdf', () => {
     );
   });
 
-  test('prints the mechanic, the amended note and the time of the amendment', async () => {
+  test('prints an amended resolution with its mechanic, amendment time and earlier note', async () => {
     const defect = await reportDefect(driverClient, { vehicle_id: vehicle.id });
     await resolveDefect(adminClient, defect, { mechanic_name: 'Sam Ortiz' });
     await adminClient
@@ -123,7 +141,7 @@ describe('GET /inspections/:id/report.pdf', () => {
       .expect(200);
 
     expect(await readReportText(defect.inspection_id)).toMatch(
-      /Mechanic: Sam Ortiz Replaced the relay Note amended \w+ \d+/,
+      /Mechanic: Sam Ortiz Replaced the relay Note amended .+? P[SD]T Earlier note: Replaced the fuse/,
     );
   });
 

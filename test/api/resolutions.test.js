@@ -119,7 +119,7 @@ describe('PATCH /inspections/:id', () => {
     });
   }
 
-  test('changes only the note and its amendment time', async () => {
+  test('changes only the note and its amendment history', async () => {
     const resolvedDefect = findItemResult(await resolveDefect(adminClient, defect), 'Horn');
 
     const response = await requestAmendment(adminClient);
@@ -128,7 +128,20 @@ describe('PATCH /inspections/:id', () => {
       ...resolvedDefect,
       resolution_note: 'Replaced the relay',
       resolution_note_amended_at: expect.any(String),
+      earlier_resolution_notes: ['Replaced the fuse'],
     });
+  });
+
+  test('keeps every replaced note, oldest first', async () => {
+    await resolveDefect(adminClient, defect, { resolution_note: 'First' });
+    await requestAmendment(adminClient, { resolution_note: 'Second' }).expect(200);
+
+    const response = await requestAmendment(adminClient, { resolution_note: 'Third' });
+
+    expect(findItemResult(response.body, 'Horn').earlier_resolution_notes).toEqual([
+      'First',
+      'Second',
+    ]);
   });
 
   test('records no amendment for an unchanged note', async () => {

@@ -132,6 +132,9 @@ export async function drawReportedDefects(pdf, inspection, { formatTime, readPho
     if (defect.resolved_at) {
       drawResolution(pdf, defect, formatTime);
     }
+    for (const earlierNote of defect.earlier_resolution_notes) {
+      drawParagraph(pdf, `Earlier note: ${earlierNote}`, TEXT_STYLES.caption);
+    }
     drawDefectSignatures(pdf, { inspection, defect, formatTime });
   }
 }
@@ -145,10 +148,11 @@ export function drawAcknowledgedDefects(pdf, inspection, { formatTime }) {
   drawSectionHeading(pdf, `Previous defects signed off (${defects.length})`);
   for (const defect of defects) {
     drawDescription(pdf, {
-      title: defect.item_label,
+      title: `${defect.item_label} (${defect.section})`,
       status: DEFECT_STATUS.ACKNOWLEDGED,
       note: defect.note,
     });
+    drawParagraph(pdf, `Reported ${formatTime(defect.reported_at)}`, TEXT_STYLES.caption);
     drawResolution(pdf, defect, formatTime);
     drawSeparator(pdf);
   }

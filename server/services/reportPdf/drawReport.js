@@ -21,6 +21,7 @@ function drawCertification(pdf, inspection, { formatTime }) {
         ...createCaptionLines([
           `Received ${formatTime(received_at)}`,
           reviewed_at && `Reviewed ${formatTime(reviewed_at)} by ${reviewer_name}`,
+          `Printed ${formatTime(Date.now())}`,
         ]),
       ],
     },

@@ -1,6 +1,7 @@
 import { findPhoto } from '../../models/photoModel.js';
 import drawReport from './drawReport.js';
-import { FONT_PATHS, PAGE_OPTIONS } from './pdfTheme.js';
+import { FONT_PATHS } from './pdfFonts.js';
+import { PAGE_OPTIONS } from './pdfTheme.js';
 
 async function createDocument(organization) {
   // Imported on first use, so a process that serves no PDF does not keep PDFKit in memory.

@@ -1,5 +1,6 @@
 // Drawing primitives. Each starts at pdf.y and leaves pdf.y below what it drew.
 
+import { convertToPrintableText, selectFont } from './pdfFonts.js';
 import {
   CONTENT_LEFT,
   CONTENT_RIGHT,
@@ -14,8 +15,8 @@ const HEADING_RULE_THICKNESS = 1.25;
 // The heading and the start of its content, so that no page ends with a heading.
 const MIN_SECTION_HEIGHT = 100;
 
-function applyStyle(pdf, { font, size, color }) {
-  return pdf.font(font).fontSize(size).fillColor(color);
+function applyFont(pdf, text, { font, size }) {
+  return pdf.font(selectFont(text, font)).fontSize(size);
 }
 
 export function reserveHeight(pdf, height) {
@@ -33,16 +34,19 @@ export function drawRule(
 
 /** Draws text with its line breaks, and continues on new pages as needed. */
 export function drawParagraph(pdf, text, style, x = CONTENT_LEFT) {
-  // The font has no glyph for a tab or a carriage return.
-  const printableText = text.normalize().replace(/\r\n?/g, '\n').replaceAll('\t', ' ');
-  applyStyle(pdf, style).text(printableText, x, pdf.y, {
+  const printableText = convertToPrintableText(text);
+  applyFont(pdf, text, style).fillColor(style.color);
+  pdf.text(printableText, x, pdf.y, {
     width: CONTENT_RIGHT - x,
     lineGap: GAPS.line,
   });
 }
 
 export function measureParagraph(pdf, text, style) {
-  return applyStyle(pdf, style).heightOfString(text, { width: CONTENT_WIDTH, lineGap: GAPS.line });
+  return applyFont(pdf, text, style).heightOfString(text, {
+    width: CONTENT_WIDTH,
+    lineGap: GAPS.line,
+  });
 }
 
 export function drawSectionHeading(pdf, title) {
@@ -63,11 +67,11 @@ function measureLines(pdf, columns) {
     let top = 0;
     for (const line of column.lines) {
       const { style, isUnderlined } = line;
-      const text = line.text.normalize().replace(/\s+/g, ' ');
-      const height = pdf.font(style.font).fontSize(style.size).heightOfString(text, { width });
+      const text = convertToPrintableText(line.text).replace(/\s+/g, ' ');
+      const height = applyFont(pdf, text, style).heightOfString(text, { width });
       const bottom = top + height + GAPS.line;
       measuredLines.push({ text, style, isUnderlined, x, width, align: column.align, top, bottom });
-      top = line.isUnderlined ? bottom + GAPS.row : bottom;
+      top = isUnderlined ? bottom + GAPS.row : bottom;
     }
     x += outerWidth;
   }
@@ -81,8 +85,9 @@ function getRowHeight(measuredLines) {
 function drawLines(pdf, measuredLines) {
   const rowTop = pdf.y;
   for (const { text, style, x, width, align, top, bottom, isUnderlined } of measuredLines) {
+    applyFont(pdf, text, style).fillColor(style.color);
     // An explicit height turns off PDFKit's automatic page break.
-    applyStyle(pdf, style).text(text, x, rowTop + top, { width, align, height: pdf.page.height });
+    pdf.text(text, x, rowTop + top, { width, align, height: pdf.page.height });
     if (isUnderlined) {
       pdf.y = rowTop + bottom;
       drawRule(pdf, { color: PDF_COLORS.signatureLine, x, width });

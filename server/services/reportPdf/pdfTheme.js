@@ -1,15 +1,5 @@
 // Lengths are PDF points, 72 to the inch.
 
-import { createRequire } from 'node:module';
-
-const resolvePackageFile = createRequire(import.meta.url).resolve;
-
-export const FONT_PATHS = {
-  regular: resolvePackageFile('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf'),
-  bold: resolvePackageFile('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf'),
-  oblique: resolvePackageFile('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Oblique.ttf'),
-};
-
 export const PAGE_OPTIONS = {
   size: 'LETTER',
   margins: { top: 66, right: 45, bottom: 56, left: 45 },

@@ -40,7 +40,7 @@ export default function ResolutionAmendmentScreen({ navigation, route }) {
           control={form.control}
           name="resolution_note"
           label="Resolution note"
-          hint="Your signature stays as it is. The report will show when the note was amended."
+          hint="Your signature stays as it is. The report will keep the earlier note and show when you amended it."
           maxLength={MAX_NOTE_LENGTH}
           multiline
         />
