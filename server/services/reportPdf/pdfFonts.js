@@ -2,15 +2,18 @@
 
 import { createRequire } from 'node:module';
 
-const require = createRequire(import.meta.url);
+const requirePackage = createRequire(import.meta.url);
 
 export const FONT_PATHS = {
-  regular: require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf'),
-  bold: require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf'),
-  oblique: require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Oblique.ttf'),
-  han: require.resolve('@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf'),
-  gurmukhi:
-    require.resolve('@expo-google-fonts/noto-sans-gurmukhi/400Regular/NotoSansGurmukhi_400Regular.ttf'),
+  regular: requirePackage.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf'),
+  bold: requirePackage.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf'),
+  oblique: requirePackage.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Oblique.ttf'),
+  han: requirePackage.resolve(
+    '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
+  ),
+  gurmukhi: requirePackage.resolve(
+    '@expo-google-fonts/noto-sans-gurmukhi/400Regular/NotoSansGurmukhi_400Regular.ttf',
+  ),
 };
 
 // These fonts also have Latin letters, for a text that mixes both scripts.
@@ -28,7 +31,7 @@ export function selectFont(text, defaultFont) {
 }
 
 function formatEmojiName(emoji) {
-  return `[${require('unicode-emoji-json')[emoji]?.name ?? 'emoji'}]`;
+  return `[${requirePackage('unicode-emoji-json')[emoji]?.name ?? 'emoji'}]`;
 }
 
 /** Replaces what no font has: an emoji by its name, and a tab or other blank by a space. */
