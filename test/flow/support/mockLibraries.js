@@ -1,5 +1,6 @@
 // Registers module mocks before any test code loads. The libraries ship all but the last two.
 
+import './reduceRenderCost';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
