@@ -10,3 +10,4 @@ export * from './schemas/templateSchemas.js';
 export * from './schemas/vehicleSchemas.js';
 export * from './signatureStatements.js';
 export * from './standardChecklists.js';
+export * from './vehicleSearch.js';

@@ -1,9 +1,9 @@
-import { vehicleFields } from '@rigwalk/common';
+import { normalizeVehicleSearch, vehicleFields } from '@rigwalk/common';
 import * as z from 'zod';
 import { getCurrentDay } from './dateRange.js';
 import { createPage, decodeCursor } from './pagination.js';
 
-const sortKeySchema = z.tuple([vehicleFields.unit_number]);
+const sortKeySchema = z.tuple([z.int32(), vehicleFields.unit_number]);
 
 const VEHICLE_COLUMNS = `
   id, org_id, unit_number, make, model, year, vin, plate, vehicle_type, current_mileage, archived,
@@ -21,37 +21,43 @@ export async function findVehicle(database, { orgId, vehicleId }) {
   return rows[0];
 }
 
+/** Matches on the unit number come first, because a short number also occurs in many VINs. */
 export async function findVehiclePage(
   database,
   { orgId, timeZone, archived, search, service_status, inspected_today, limit, cursor },
 ) {
-  const [cursorUnitNumber] = decodeCursor(cursor, sortKeySchema);
+  const [cursorRank, cursorUnitNumber] = decodeCursor(cursor, sortKeySchema);
   const { startTime } = getCurrentDay(timeZone);
   const { rows } = await database.query(
-    `SELECT ${VEHICLE_COLUMNS}
-     FROM vehicles
-     WHERE org_id = $1 AND archived = $2
-       AND ($3::text IS NULL OR strpos(
-         lower(concat_ws(' ', unit_number, make, model, plate, vin)),
-         lower($3 COLLATE natural_order)
-       ) > 0)
+    `SELECT ${VEHICLE_COLUMNS}, search_rank
+     FROM (
+       SELECT *, CASE
+           WHEN $3::text IS NULL OR search_unit_number = $3 THEN 0
+           WHEN strpos(search_unit_number, $3) > 0 THEN 1
+           WHEN strpos(search_details, $3) > 0 THEN 2
+         END AS search_rank
+       FROM vehicles
+     ) AS ranked_vehicles
+     WHERE org_id = $1 AND archived = $2 AND search_rank IS NOT NULL
        AND ($4::text IS NULL OR service_status = $4)
        AND ($5::boolean IS NULL OR coalesce(last_inspected_at >= $6, false) = $5)
-       AND ($7::text IS NULL OR unit_number > $7)
-     ORDER BY unit_number
-     LIMIT $8`,
+       AND ($7::integer IS NULL OR search_rank > $7 OR (search_rank = $7 AND unit_number > $8))
+     ORDER BY search_rank, unit_number
+     LIMIT $9`,
     [
       orgId,
       archived,
-      search,
+      search && normalizeVehicleSearch(search),
       service_status,
       inspected_today,
       startTime,
+      cursorRank,
       cursorUnitNumber,
       limit + 1,
     ],
   );
-  return createPage(rows, limit, (vehicle) => [vehicle.unit_number]);
+  const page = createPage(rows, limit, (row) => [row.search_rank, row.unit_number]);
+  return { ...page, items: page.items.map(({ search_rank, ...vehicle }) => vehicle) };
 }
 
 export async function insertVehicle(

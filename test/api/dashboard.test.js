@@ -5,6 +5,7 @@ import { createTestOrganization } from '../support/testClients.js';
 import {
   createTestVehicle,
   getResource,
+  listAllIds,
   reportDefect,
   resolveDefect,
   submitInspection,
@@ -60,6 +61,20 @@ test.each([
 
   expect(await getDashboard()).toMatchObject(expectedCounts);
 });
+
+test.each([
+  [0, true],
+  [1, false],
+])(
+  'lists a vehicle inspected %i ms before local midnight under inspected_today=%s',
+  async (offsetMs, inspected_today) => {
+    const submitted_at = subMilliseconds(getCurrentDay(TIME_ZONE).startTime, offsetMs);
+
+    await submitInspection(adminClient, { vehicle_id: vehicle.id, submitted_at });
+
+    expect(await listAllIds(adminClient, '/vehicles', { inspected_today })).toEqual([vehicle.id]);
+  },
+);
 
 test('omits resolved defects from open_defect_count', async () => {
   await reportDefect(adminClient, { vehicle_id: vehicle.id });

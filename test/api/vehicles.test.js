@@ -192,6 +192,28 @@ describe('GET /vehicles', () => {
     expect(await listAllIds(adminClient, '/vehicles', { search })).toEqual([vehicle.id]);
   });
 
+  test.each(['t18', 'T 18', '#T-18', 'Trailer T-18', 'unit t18', 'F150', 'ford f150'])(
+    'finds the Ford F-150 with unit_number T-18 for the search "%s"',
+    async (search) => {
+      const fields = { unit_number: 'T-18', make: 'Ford', model: 'F-150' };
+      const vehicle = await createTestVehicle(adminClient, fields);
+      await createTestVehicle(adminClient, { unit_number: '18' });
+
+      expect(await listAllIds(adminClient, '/vehicles', { search })).toEqual([vehicle.id]);
+    },
+  );
+
+  test('lists the exact unit number, then partial ones, then other matches, across pages', async () => {
+    const expectedUnitNumbers = ['104', '7-104', '1040', '1', '2'];
+    for (const unit_number of expectedUnitNumbers) {
+      await createTestVehicle(adminClient, { unit_number, plate: 'ABC104' });
+    }
+
+    const vehicles = await listAllItems(adminClient, '/vehicles', { search: '104', limit: 1 });
+
+    expect(vehicles.map((vehicle) => vehicle.unit_number)).toEqual(expectedUnitNumbers);
+  });
+
   test.each(['%', '_', '\\', "'"])('searches for %s as literal text', async (search) => {
     const vehicle = await createTestVehicle(adminClient, { unit_number: `A${search}1` });
     await createTestVehicle(adminClient);
