@@ -6,6 +6,11 @@ async function readBlob(uri) {
   return response.blob();
 }
 
+async function getFileSize(uri) {
+  const blob = await readBlob(uri);
+  return blob.size;
+}
+
 async function readBytes(uri) {
   const blob = await readBlob(uri);
   return new Uint8Array(await blob.arrayBuffer());
@@ -44,6 +49,7 @@ export default async function createFileStore() {
       new File([entries.get(fileName).blob], fileName, { type: 'image/jpeg' }),
     downloadTemporaryFile,
     writeTemporaryFile,
+    getFileSize,
     readBytes,
     deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
     clearTemporaryFiles,

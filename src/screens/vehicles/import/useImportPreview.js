@@ -5,7 +5,7 @@ import { usePlatform } from '../../../context/PlatformContext';
 import { usePreviewVehicleImport } from '../../../hooks/useVehicleMutations';
 import useImportSubmission from './useImportSubmission';
 
-function assertFileSize({ size }) {
+function assertFileSize(size) {
   if (size > MAX_IMPORT_BYTES) {
     const error = new Error(`size must be at most ${MAX_IMPORT_BYTES} bytes, received ${size}`);
     throw Object.assign(error, { code: 'payload_too_large' });
@@ -26,7 +26,8 @@ export default function useImportPreview() {
     }
     const [file] = assets;
     setPreview(null);
-    assertFileSize(file);
+    // An Android provider can omit file.size, so the size is read from the picker's copy.
+    assertFileSize(await fileStore.getFileSize(file.uri));
     // The server needs the undecoded bytes to recognize a workbook or a wrong encoding.
     const fileBytes = await fileStore.readBytes(file.uri);
     setPreview({ fileName: file.name, fileBytes, result: await previewImport(fileBytes) });

@@ -10,7 +10,8 @@ function pickDocument() {
   }
   const { name, content, mimeType } = queuedDocuments.shift();
   const uri = writeCachedFile('DocumentPicker', extname(name), content);
-  return { canceled: false, assets: [{ uri, name, mimeType, size: Buffer.byteLength(content) }] };
+  // Like some Android providers, this one reports no size.
+  return { canceled: false, assets: [{ uri, name, mimeType }] };
 }
 
 export function installDocumentPicker() {
