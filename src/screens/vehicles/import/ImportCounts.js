@@ -1,7 +1,9 @@
 import { formatInteger } from '@rigwalk/common';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import Notice from '../../../components/Notice';
 import { COLOR_TOKENS, RADIUS_TOKENS, SPACING_TOKENS } from '../../../constants/theme';
+import { formatCount } from '../../../utils/textFormats';
 
 function CountTile({ label, count, color }) {
   const backgroundColor = count > 0 ? color : COLOR_TOKENS.disabledSurface;
@@ -33,6 +35,12 @@ export default function ImportCounts({ result }) {
       </View>
       {result.created_count === 0 && (
         <AppText variant="label">This file has no new vehicles.</AppText>
+      )}
+      {result.warnings.length > 0 && (
+        <Notice
+          severity="warning"
+          message={`Check ${formatCount(result.warnings.length, 'warning')} below.`}
+        />
       )}
       {result.skipped_count > 0 && (
         <AppText variant="detail">
