@@ -1,11 +1,9 @@
 import { formatVehicleName } from '@rigwalk/common';
-import { COLOR_TOKENS } from '../constants/theme';
+import { ARCHIVED_STATUS_STYLE } from '../constants/statusStyles';
 import useSearch from '../hooks/useSearch';
 import useVehicleListWithArchived from '../hooks/useVehicleListWithArchived';
 import { formatVehicleDescription } from '../utils/textFormats';
 import FilterSheet from './FilterSheet';
-
-const ARCHIVED_STATUS_STYLE = { label: 'Archived', color: COLOR_TOKENS.neutral };
 
 function createOption(vehicle) {
   return {

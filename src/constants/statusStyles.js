@@ -28,3 +28,5 @@ export const SERVICE_STATUS_STYLES = {
     color: COLOR_TOKENS.warning,
   },
 };
+
+export const ARCHIVED_STATUS_STYLE = { label: 'Archived', color: COLOR_TOKENS.neutral };
