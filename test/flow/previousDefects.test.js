@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getResource, reportDefect, resolveDefect } from '../support/testRecords';
-import { goOffline, goOnline, launchApp, pressButton, restartApp } from './support';
+import { goOffline, goOnline, launchApp, pressButton, restartApp, typeText } from './support';
 import { shiftClock } from './support/clock';
 import {
   completeForm,
@@ -61,9 +61,10 @@ describe('an open defect', () => {
     expect(await listDefects('open')).toMatchObject([{ item_label: 'Horn', occurrence_count: 2 }]);
   });
 
-  test('is repeated as an additional defect when its item already has another note', async () => {
+  test('stays separate from a problem that is typed over its copied note', async () => {
     await fleet.openForm();
-    await markDefect('Horn', 'Button is loose');
+    await pressButton('Still not fixed: Horn');
+    await typeText('Note for Horn', 'Button is loose');
 
     await pressButton('Still not fixed: Horn');
     await submitForm();
@@ -86,6 +87,17 @@ describe('a resolved defect', () => {
     await pressButton('Submit');
 
     expect(await screen.findByText(/confirm that you reviewed the resolved defects/)).toBeVisible();
+  });
+
+  test('is on the receipt of a queued pre-trip that signed it off', async () => {
+    await fleet.openForm();
+    await confirmResolvedDefects();
+    goOffline();
+
+    await submitForm();
+
+    expect(screen.getByText('Previous defects signed off (1)')).toBeVisible();
+    expect(screen.getByText('Replaced the fuse')).toBeVisible();
   });
 
   test('is not acknowledged by a post-trip', async () => {
