@@ -17,6 +17,7 @@ import {
 import {
   answerAlert,
   findSharedFile,
+  goOffline,
   launchApp,
   listRequests,
   pressButton,
@@ -148,6 +149,13 @@ describe('resolution form', () => {
 
     expect(await screen.findByText(/already been resolved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('New relay');
+  });
+
+  test('disables saving with the reason while offline', async () => {
+    goOffline();
+
+    expect(await screen.findByText('Reconnect to save.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Sign and resolve')).toBeDisabled();
   });
 
   test('asks before discarding a typed note', async () => {
