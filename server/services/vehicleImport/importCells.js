@@ -11,8 +11,8 @@ import {
 import { findVehicleType } from './importAliases.js';
 
 const MAX_QUOTED_LENGTH = 40;
-// Placeholders that people type for "no value".
-const MISSING_VALUE_PATTERN = /^([-–—?]+|n\/a|null|none)$/i;
+// Placeholders that people and programs write for "no value".
+const MISSING_VALUE_PATTERN = /^([-–—?]+|n\/a|nan|null|none)$/i;
 const SPREADSHEET_ERROR_PATTERN = /^#(#+|n\/a|name\?|(ref|value|num|null|div\/0)!)$/i;
 // A spreadsheet saves a long number as "1.2E+5", which loses its last digits.
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;

@@ -232,3 +232,15 @@ describe('rows', () => {
     await fc.assert(property, { seed: 1 });
   });
 });
+
+test.each([
+  ['101,120450,km', /not in miles/],
+  ['101,120,450', /may have split this mileage/],
+])(
+  'warns when an ignored column changes the meaning of the mileage in %s',
+  async (line, expectedPattern) => {
+    const { warnings } = await parseLines('Vehicle ID,Odometer,Notes', line);
+
+    expect(warnings).toEqual([matchEntry(2, expectedPattern)]);
+  },
+);

@@ -29,6 +29,9 @@ const FOOTER_PATTERNS = [
   /^(source|notes?|(record )?count):/i,
 ];
 
+// Case-sensitive, because "KM" can be a driver's initials.
+const KILOMETER_CELL_PATTERN = /^[Kk](m|ilomet(er|re)s)$/;
+
 function isFooter(text) {
   return FOOTER_PATTERNS.some((pattern) => pattern.test(text));
 }
@@ -39,14 +42,17 @@ function isRepeatedHeader(cells, columnIndexes) {
   );
 }
 
+function isMileageSplit(cells, { current_mileage: mileageIndex }) {
+  return /^ ?\d{1,3},\d{3}$/.test(`${cells[mileageIndex]},${cells[mileageIndex + 1]}`);
+}
+
 /** An unquoted delimiter, as in 120,450, moves every later value of its row one column right. */
 function hasShiftedCells(cells, { columnCount, columnIndexes }) {
   const extraCells = cells.slice(columnCount);
-  const mileageIndex = columnIndexes.current_mileage;
-  const isMileageSplit = /^ ?\d{1,3},\d{3}$/.test(
-    `${cells[mileageIndex]},${cells[mileageIndex + 1]}`,
+  return (
+    extraCells.some((cell) => cell.trim()) ||
+    (extraCells.length > 0 && isMileageSplit(cells, columnIndexes))
   );
-  return extraCells.some((cell) => cell.trim()) || (extraCells.length > 0 && isMileageSplit);
 }
 
 /** Returns the normalized text of each field that has a column. A mileage includes its unit. */
@@ -54,8 +60,9 @@ function readFieldTexts(cells, columnIndexes) {
   const { mileage_unit, ...texts } = Object.fromEntries(
     Object.entries(columnIndexes).map(([field, index]) => [field, normalizeCell(cells[index])]),
   );
-  if (texts.current_mileage && mileage_unit) {
-    texts.current_mileage += ` ${mileage_unit}`;
+  const unitText = mileage_unit ?? cells.find((cell) => KILOMETER_CELL_PATTERN.test(cell));
+  if (texts.current_mileage && unitText) {
+    texts.current_mileage += ` ${unitText}`;
   }
   return texts;
 }
@@ -135,6 +142,11 @@ export default function parseVehicleRow(cells, layout) {
   if (result.vehicle && cells.length > expectedCellCount) {
     result.warnings.push(
       'This row ends with an extra empty cell. Check that its values are in the right columns.',
+    );
+  }
+  if (result.vehicle && isMileageSplit(cells, columnIndexes)) {
+    result.warnings.push(
+      'A comma may have split this mileage into two cells. If so, write it without the comma.',
     );
   }
   return result;
