@@ -23,7 +23,7 @@ describe('requestConfirmation', () => {
 describe('DatePicker', () => {
   test('passes the selected date to onSelect', async () => {
     const onSelect = jest.fn();
-    render(<DatePicker value={INITIAL_DATE} onSelect={onSelect} />);
+    render(<DatePicker value={INITIAL_DATE} onSelect={onSelect} onClose={jest.fn()} />);
 
     await selectDate(SELECTED_DATE);
 
@@ -32,8 +32,10 @@ describe('DatePicker', () => {
 
   test('calls the onSelect of the latest render', async () => {
     const latestOnSelect = jest.fn();
-    const { rerender } = render(<DatePicker value={INITIAL_DATE} onSelect={jest.fn()} />);
-    rerender(<DatePicker value={INITIAL_DATE} onSelect={latestOnSelect} />);
+    const { rerender } = render(
+      <DatePicker value={INITIAL_DATE} onSelect={jest.fn()} onClose={jest.fn()} />,
+    );
+    rerender(<DatePicker value={INITIAL_DATE} onSelect={latestOnSelect} onClose={jest.fn()} />);
 
     await selectDate(SELECTED_DATE);
 
@@ -43,7 +45,14 @@ describe('DatePicker', () => {
   test('limits the selection to maximumDate', async () => {
     const maximumDate = new Date(2026, 2, 10);
     const onSelect = jest.fn();
-    render(<DatePicker value={INITIAL_DATE} maximumDate={maximumDate} onSelect={onSelect} />);
+    render(
+      <DatePicker
+        value={INITIAL_DATE}
+        maximumDate={maximumDate}
+        onSelect={onSelect}
+        onClose={jest.fn()}
+      />,
+    );
 
     await selectDate(SELECTED_DATE);
 

@@ -47,7 +47,7 @@ export async function selectDate(date) {
   fireEvent(calendar, 'change', { nativeEvent: createSelection(date, calendar.props.maximumDate) });
 }
 
-/** Cancels the Android dialog. The iOS calendar has no button of its own. */
+/** Cancels the Android dialog. */
 export async function dismissDatePicker() {
   await answerAndroidDialog(await findAndroidDialog(), { action: 'dismissedAction' });
 }
