@@ -18,7 +18,7 @@ export default async function sendDownload(
   response.attachment(fileName);
   response.setTimeout(idleTimeoutMs, () => response.destroy());
   try {
-    await pipeline(Readable.from(chunks, { objectMode: false }), response);
+    await pipeline(Readable.from(chunks), response);
   } catch (error) {
     if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
       throw error;

@@ -7,6 +7,8 @@ import generateReportPdf from './reportPdf/generateReportPdf.js';
 
 // Without it, Excel decodes the file as Windows-1252.
 const UTF8_BYTE_ORDER_MARK = '\uFEFF';
+// PostgreSQL sends 8 KiB at a time, and each chunk of the response costs a system call.
+const MIN_CSV_CHUNK_LENGTH = 60_000;
 const RECORD_BATCH_SIZE = 20;
 const BUSY_RETRY_AFTER_SECONDS = 10;
 
@@ -63,7 +65,17 @@ export async function runExport(exportPool, sendFile) {
 
 export async function* generateRangeCsv(client, filter) {
   yield UTF8_BYTE_ORDER_MARK;
-  yield* createCsvStream(client, filter);
+
+  // V8 collects strings sooner than Buffers, so the peak memory is lower with text.
+  let bufferedText = '';
+  for await (const text of createCsvStream(client, filter).setEncoding('utf8')) {
+    bufferedText += text;
+    if (bufferedText.length >= MIN_CSV_CHUNK_LENGTH) {
+      yield bufferedText;
+      bufferedText = '';
+    }
+  }
+  yield bufferedText;
 }
 
 async function* readInspectionRecords(database, inspectionIds) {

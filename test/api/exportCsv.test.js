@@ -139,6 +139,21 @@ test.each([
   expect(await downloadHornRows()).toMatchObject([{ note }]);
 });
 
+test('preserves multi-byte characters across the chunks of a large file', async () => {
+  const note = '€'.repeat(1000);
+  const labels = Array.from({ length: 150 }, (_, index) => `Item ${index}`);
+  const template = await createTestTemplate(adminClient, {
+    items: labels.map((label) => ({ section: 'Cab', label, required: true })),
+  });
+  await submitInspection(driverClient, {
+    vehicle_id: vehicle.id,
+    template,
+    resultsByLabel: Object.fromEntries(labels.map((label) => [label, { note }])),
+  });
+
+  expect(await downloadRows()).toMatchObject(labels.map((label) => ({ item: label, note })));
+});
+
 test.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)'])(
   'prefixes %s with an apostrophe in every text column',
   async (text) => {
