@@ -5,7 +5,7 @@ import { setUpTestApi } from '../support/testApi.js';
 import { createProxyHeaders } from '../support/testClients.js';
 import { getCurrentRange } from '../support/testExports.js';
 import { createTestFleet } from '../support/testFleet.js';
-import { submitInspection } from '../support/testRecords.js';
+import { buildSubmission, submitInspection } from '../support/testRecords.js';
 import waitUntil from '../support/waitUntil.js';
 
 // About 40 MB of CSV, which is more than the socket buffers hold.
@@ -51,20 +51,13 @@ async function startDownload() {
   return download;
 }
 
+function startDownloads(downloadCount) {
+  return Promise.all(Array.from({ length: downloadCount }, startDownload));
+}
+
 function abortDownloads() {
   downloads.forEach((download) => download.destroy());
   downloads = [];
-}
-
-async function createFleetWithInspection() {
-  const newFleet = await createTestFleet(api);
-  await submitInspection(newFleet.driverClient, { vehicle_id: newFleet.vehicle.id });
-  return newFleet;
-}
-
-function sendConcurrentExports(adminClient) {
-  const sendExport = () => adminClient.get('/export.csv').query(getCurrentRange());
-  return Promise.all(Array.from({ length: CONCURRENT_EXPORT_COUNT }, sendExport));
 }
 
 async function countRunningCopies() {
@@ -74,11 +67,6 @@ async function countRunningCopies() {
 
 function waitForCopyCount(expectedCount) {
   return waitUntil(async () => (await countRunningCopies()) === expectedCount);
-}
-
-async function occupyExportConnections() {
-  await Promise.all(Array.from({ length: EXPORT_CONNECTION_COUNT }, startDownload));
-  await waitForCopyCount(EXPORT_CONNECTION_COUNT);
 }
 
 test('aborts the response when the database connection ends during the download', async () => {
@@ -91,7 +79,8 @@ test('aborts the response when the database connection ends during the download'
 });
 
 test('stops the queries of abandoned downloads and serves the next export', async () => {
-  await occupyExportConnections();
+  await startDownloads(EXPORT_CONNECTION_COUNT);
+  await waitForCopyCount(EXPORT_CONNECTION_COUNT);
 
   abortDownloads();
   await waitForCopyCount(0);
@@ -111,30 +100,39 @@ test('stops the query of a stalled download when its socket times out', async ()
   await expect(finished(download.resume())).rejects.toMatchObject({ code: 'ECONNRESET' });
 });
 
-test('accepts a submission while many exports wait for a connection', async () => {
-  const otherFleet = await createFleetWithInspection();
-  await occupyExportConnections();
-  const waitingExports = sendConcurrentExports(otherFleet.adminClient);
+// The tests share one run, which lasts for the export pool's connection timeout.
+describe('while many downloads stall', () => {
+  let stalledDownloads;
+  let submissionResponse;
 
-  const inspection = await submitInspection(fleet.driverClient, { vehicle_id: fleet.vehicle.id });
-  abortDownloads();
-  await waitingExports;
+  beforeAll(async () => {
+    const submission = await buildSubmission(fleet.driverClient, { vehicle_id: fleet.vehicle.id });
+    stalledDownloads = await startDownloads(CONCURRENT_EXPORT_COUNT);
+    submissionResponse = await fleet.driverClient.post('/inspections').send(submission);
+  });
 
-  expect(inspection.status).toBe('submitted');
-});
+  test('a submission is accepted', () => {
+    expect(submissionResponse.status).toBe(201);
+  });
 
-test('returns 429 with Retry-After when all export connections stay in use', async () => {
-  await occupyExportConnections();
+  test('each export without a connection gets 429 with Retry-After', () => {
+    const refusedDownloads = stalledDownloads.filter((download) => download.statusCode !== 200);
 
-  const download = await startDownload();
-
-  expect(download).toMatchObject({ statusCode: 429, headers: { 'retry-after': '10' } });
+    expect(refusedDownloads).toMatchObject(
+      Array(CONCURRENT_EXPORT_COUNT - EXPORT_CONNECTION_COUNT).fill({
+        statusCode: 429,
+        headers: { 'retry-after': '10' },
+      }),
+    );
+  });
 });
 
 test('queues more short exports than there are export connections', async () => {
-  const { adminClient } = await createFleetWithInspection();
+  const { adminClient, driverClient, vehicle } = await createTestFleet(api);
+  await submitInspection(driverClient, { vehicle_id: vehicle.id });
+  const sendExport = () => adminClient.get('/export.csv').query(getCurrentRange());
 
-  const responses = await sendConcurrentExports(adminClient);
+  const responses = await Promise.all(Array.from({ length: CONCURRENT_EXPORT_COUNT }, sendExport));
 
   expect(responses.map((response) => response.status)).toEqual(
     Array(CONCURRENT_EXPORT_COUNT).fill(200),
