@@ -1,24 +1,26 @@
-import { DEFECT_STATUS, formatVehicleName, SERVICE_STATUS } from '@rigwalk/common';
-
-/** Ignores case, spaces and punctuation, so "t18" finds "T-18". */
-function normalizeText(text) {
-  return text.toLowerCase().replace(/[\s#.-]/g, '');
-}
+import {
+  DEFECT_STATUS,
+  normalizeVehicleSearch,
+  SERVICE_STATUS,
+  VEHICLE_TYPE_LABELS,
+} from '@rigwalk/common';
 
 /** Matches on the unit number come first, because a short number also occurs in many VINs. */
 export function searchVehicles(vehicles, searchText) {
-  const search = normalizeText(searchText);
+  const search = normalizeVehicleSearch(searchText);
   if (search === '') {
     return vehicles;
   }
 
-  const containsSearch = (text) => normalizeText(text ?? '').includes(search);
-  const exactMatches = vehicles.filter((vehicle) => normalizeText(vehicle.unit_number) === search);
-  const nameMatches = vehicles.filter((vehicle) => containsSearch(formatVehicleName(vehicle)));
-  const otherMatches = vehicles.filter(({ make, model, plate, vin }) =>
-    [make + (model ?? ''), plate, vin].some(containsSearch),
+  const containsSearch = (text) => normalizeVehicleSearch(text ?? '').includes(search);
+  const exactMatches = vehicles.filter(
+    (vehicle) => normalizeVehicleSearch(vehicle.unit_number) === search,
   );
-  return [...new Set([...exactMatches, ...nameMatches, ...otherMatches])];
+  const partialMatches = vehicles.filter((vehicle) => containsSearch(vehicle.unit_number));
+  const otherMatches = vehicles.filter(({ make, model, plate, vin, vehicle_type }) =>
+    [make + (model ?? ''), plate, vin, VEHICLE_TYPE_LABELS[vehicle_type]].some(containsSearch),
+  );
+  return [...new Set([...exactMatches, ...partialMatches, ...otherMatches])];
 }
 
 /** recentInspections is newest first. The other vehicles keep their order. */

@@ -17,7 +17,8 @@ describe('searchVehicles', () => {
   });
 
   test.each([
-    ['t18', 'T-18'],
+    ['t1', 'T-18'],
+    ['Unit 112', '112'],
     ['trailer', 'T-18'],
     ['abc-987', '112'],
     ['FORD f150', '7'],
