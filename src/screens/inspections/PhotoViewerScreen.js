@@ -32,7 +32,7 @@ export default function PhotoViewerScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, backgroundColor: COLOR_TOKENS.backdrop },
+  viewport: { flex: 1, overflow: 'hidden', backgroundColor: COLOR_TOKENS.backdrop },
   photo: { borderRadius: 0 },
   loadedPhoto: { backgroundColor: COLOR_TOKENS.backdrop },
 });
