@@ -1,14 +1,14 @@
 // The offline cache holds the data. These queries only schedule its downloads and report their state.
 
-import { MAX_PAGE_SIZE } from '@rigwalk/common';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { FLEET_REFRESH_INTERVAL_MS } from '../config/timeouts';
+import { useShallow } from 'zustand/react/shallow';
 import { RECORD_STATUS } from '../constants/localStatuses';
 import { QUERY_KEY } from '../constants/queryKeys';
 import { useSyncServices } from '../context/SyncContext';
 import applyInspection from '../sync/applyInspection';
+import getFleetRefreshOptions from '../sync/getFleetRefreshOptions';
 import { RECENT_INSPECTIONS_QUERY_KEY } from '../sync/inspectionQueries';
 import { convertToInspection } from '../sync/recordConversions';
 import { useUnsentRecords } from './useLocalRecords';
@@ -17,19 +17,15 @@ function useDownloadQuery({ downloadData, ...queryOptions }) {
   return useQuery({ ...queryOptions, queryFn: () => downloadData().then(() => true) });
 }
 
-/** Downloads all vehicles, templates and defects. A fleet of several pages is downloaded less often. */
+/** Downloads all vehicles, templates and defects. */
 export function useFleetDownload() {
   const { offlineCache } = useSyncServices();
-  const isLargeFleet = useStore(
-    offlineCache.store,
-    ({ vehicles }) => vehicles.length > MAX_PAGE_SIZE,
-  );
+  const refreshOptions = useStore(offlineCache.store, useShallow(getFleetRefreshOptions));
 
   return useDownloadQuery({
     queryKey: [QUERY_KEY.OFFLINE_CACHE, 'fleet'],
     downloadData: offlineCache.refreshFleet,
-    staleTime: isLargeFleet ? FLEET_REFRESH_INTERVAL_MS : 0,
-    refetchInterval: FLEET_REFRESH_INTERVAL_MS,
+    ...refreshOptions,
   });
 }
 
