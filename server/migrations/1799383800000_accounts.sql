@@ -47,6 +47,12 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_member_index ON sessions (member_id);
 
+-- The refresh tokens of deleted accounts, with no reference to a member or an organization.
+CREATE TABLE deleted_account_tokens (
+  refresh_token_hash text PRIMARY KEY,
+  expires_at timestamptz(3) NOT NULL
+);
+
 CREATE TABLE invite_codes (
   code text PRIMARY KEY,
   org_id uuid NOT NULL REFERENCES organizations,

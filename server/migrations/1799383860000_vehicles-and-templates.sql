@@ -30,6 +30,22 @@ CREATE TABLE vehicles (
       WHEN resolved_defect_count > 0 THEN 'acknowledgment_required'
       ELSE 'ready'
     END
+  ) STORED,
+
+  -- Both columns omit the case and separators that normalizeVehicleSearch removes from a search.
+  search_unit_number text NOT NULL GENERATED ALWAYS AS (
+    translate(lower(unit_number), ' #.-', '')
+  ) STORED,
+  -- A match can continue from make into model. The line breaks separate the other fields.
+  search_details text NOT NULL GENERATED ALWAYS AS (
+    translate(
+      lower(
+        (make || coalesce(model, '') || E'\n' || coalesce(plate, '') || E'\n' || coalesce(vin, ''))
+          COLLATE natural_order
+      ),
+      ' #.-',
+      ''
+    )
   ) STORED
 );
 CREATE UNIQUE INDEX vehicles_unit_number_unique ON vehicles (org_id, lower(unit_number));

@@ -91,6 +91,8 @@ CREATE TABLE defects (
 
   resolution_type text,
   resolution_note text,
+  -- The notes that amendments replaced, oldest first. A signature can have been given for any of them.
+  earlier_resolution_notes text[] NOT NULL DEFAULT '{}',
   resolution_note_amended_at timestamptz(3),
   mechanic_name text,
   resolved_by uuid REFERENCES members ON DELETE SET NULL,
@@ -119,3 +121,4 @@ CREATE TABLE defect_occurrences (
   inspection_id uuid NOT NULL
 );
 CREATE INDEX defect_occurrences_defect_index ON defect_occurrences (defect_id);
+CREATE INDEX defect_occurrences_inspection_index ON defect_occurrences (inspection_id);

@@ -1,3 +1,0 @@
--- Up Migration
-
-CREATE INDEX defect_occurrences_inspection_index ON defect_occurrences (inspection_id);
