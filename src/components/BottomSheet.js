@@ -1,9 +1,10 @@
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLOR_TOKENS, RADIUS_TOKENS, SPACING_TOKENS } from '../constants/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import Touchable from './Touchable';
 
 /** A modal sheet that is open while it is mounted. Its content provides padding and scrolling. */
 export default function BottomSheet({ title, isFullHeight = false, onClose, children }) {
@@ -18,7 +19,7 @@ export default function BottomSheet({ title, isFullHeight = false, onClose, chil
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
+        <Touchable
           aria-hidden
           onPress={onClose}
           style={[styles.dismissArea, { marginTop: insets.top }]}

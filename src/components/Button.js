@@ -22,7 +22,7 @@ export default function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[variant], style]}
     >
       {isLoading && <ActivityIndicator color={contentColor} />}

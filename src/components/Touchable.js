@@ -1,12 +1,32 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { OPACITY_TOKENS } from '../constants/theme';
+import { createDoubleTapDetector } from './doubleTaps';
 
-/** A Pressable with the app's pressed and disabled appearance. */
-export default function Touchable({ role = 'button', disabled, style, ...pressableProps }) {
+// One detector serves all controls: the second tap of a double tap reaches whichever control has
+// replaced the first, such as the main button of the next screen.
+const isSecondTap = createDoubleTapDetector();
+
+/** A Pressable with the app's pressed and disabled appearance. A double tap is one press. */
+export default function Touchable({
+  role = 'button',
+  allowsDoubleTap = false,
+  disabled,
+  onPress,
+  style,
+  ...pressableProps
+}) {
+  function handlePress({ nativeEvent, timeStamp }) {
+    const tap = { x: nativeEvent.pageX, y: nativeEvent.pageY, timestampMs: timeStamp };
+    if (allowsDoubleTap || !isSecondTap(tap)) {
+      onPress?.();
+    }
+  }
+
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}
     />

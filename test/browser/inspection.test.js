@@ -7,6 +7,7 @@ import {
 } from '../support/testClients.js';
 import { createTestVehicle, listAllItems } from '../support/testRecords.js';
 import {
+  clickSlowly,
   completeCleanPreTrip,
   fillFields,
   getButton,
@@ -34,7 +35,7 @@ describe('a new organization', () => {
       'E-mail': createTestEmail(),
       Password: TEST_PASSWORD,
     });
-    await getButton(page, 'Create organization').click();
+    await clickSlowly(getButton(page, 'Create organization'));
   }
 
   async function addVehicle(page) {
@@ -47,7 +48,7 @@ describe('a new organization', () => {
   async function createInviteCode(page) {
     await getVisibleText(page, 'Invite a driver').click();
     await getButton(page, 'Invite').click();
-    await getButton(page, 'Create invite code').click();
+    await clickSlowly(getButton(page, 'Create invite code'));
     const inviteCode = await getVisibleText(page, /^[A-Z2-9]{4}-[A-Z2-9]{4}$/).textContent();
     await getButton(page, 'Close').click();
     await getButton(page, 'Back').click();
@@ -62,7 +63,7 @@ describe('a new organization', () => {
       'E-mail': createTestEmail(),
       Password: TEST_PASSWORD,
     });
-    await getButton(page, 'Join').click();
+    await clickSlowly(getButton(page, 'Join'));
   }
 
   test("shows an invited driver's first report on the administrator's feed without a refresh", async () => {
@@ -134,6 +135,15 @@ describe('a signed-in driver', () => {
     await getVisibleText(driverPage, 'Sent to the office').waitFor();
 
     expect(await listAllItems(adminClient, '/inspections')).toHaveLength(1);
+  });
+
+  test('keeps the receipt open after a double tap on Submit', async () => {
+    await completeCleanPreTrip(driverPage, vehicle);
+
+    await getButton(driverPage, 'Submit').dblclick();
+
+    await getVisibleText(driverPage, 'Submitted').waitFor();
+    expect(await getButton(driverPage, 'Done').isVisible()).toBe(true);
   });
 
   test(`submits a clean pre-trip in at most ${MAX_CLEAN_PRE_TRIP_TAP_COUNT} taps from Home`, async () => {

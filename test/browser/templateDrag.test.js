@@ -1,6 +1,6 @@
 import { createTestOrganization } from '../support/testClients.js';
 import { createTestTemplate, getResource } from '../support/testRecords.js';
-import { getButton, signIn } from './support/pageActions.js';
+import { clickSlowly, getButton, signIn } from './support/pageActions.js';
 import { setUpTestBrowser } from './support/testBrowser.js';
 
 const POINTER_STEP_COUNT = 10;
@@ -25,7 +25,7 @@ async function dragHandle(sourceName, targetName) {
 
 /** Saves the template and returns its stored items as "section/label". */
 async function saveItemOrder() {
-  await getButton(page, 'Save').click();
+  await clickSlowly(getButton(page, 'Save'));
   await page.getByText('Template saved').waitFor();
   const { items } = await getResource(adminClient, `/templates/${template.id}`);
   return items.map(({ section, label }) => `${section}/${label}`);

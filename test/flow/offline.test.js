@@ -1,5 +1,5 @@
 import { DRIVER_STATEMENT } from '@rigwalk/common';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createSecondSession, createTestMember, patchMember } from '../support/testClients';
 import { findItemResult, getStandardTemplate } from '../support/testRecords';
 import {
@@ -16,6 +16,7 @@ import {
   moveToBackground,
   moveToForeground,
   pressButton,
+  pressElement,
   readAsyncStorage,
   respondWith,
   respondWithHtml,
@@ -96,8 +97,8 @@ describe('the queue', () => {
     await completeForm();
     const submitButton = screen.getByLabelText('Submit');
 
-    fireEvent.press(submitButton);
-    fireEvent.press(submitButton);
+    pressElement(submitButton);
+    pressElement(submitButton);
     await waitForDelivery();
 
     expect(await fleet.listStoredInspections()).toHaveLength(1);

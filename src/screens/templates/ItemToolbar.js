@@ -23,12 +23,14 @@ export default function ItemToolbar({ editor, scrollToRow }) {
     {
       label: 'Move up',
       icon: 'arrow-upward',
+      allowsDoubleTap: true,
       disabled: rowIndex === 0,
       onPress: () => moveSelectedItem(rowIndex - 1),
     },
     {
       label: 'Move down',
       icon: 'arrow-downward',
+      allowsDoubleTap: true,
       disabled: rowIndex === rows.length - 1,
       onPress: () => moveSelectedItem(rowIndex + 1),
     },

@@ -1,7 +1,13 @@
 import { formatVehicleName } from '@rigwalk/common';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../src/components/doubleTaps.js';
 
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
+}
+
+/** Clicks a control that is at the position of the previous click, without making a double tap. */
+export function clickSlowly(locator) {
+  return locator.click({ delay: DOUBLE_TAP_INTERVAL_MS });
 }
 
 /** Screens below the top one stay in the DOM. */
@@ -33,7 +39,7 @@ export async function completeCleanPreTrip(page, vehicle) {
     await passButton.click();
   }
   await page.getByRole('button', { name: /^Sign as / }).click();
-  await page.getByRole('checkbox').click();
+  await clickSlowly(page.getByRole('checkbox'));
 }
 
 export async function markDefect(page, itemLabel, note) {

@@ -48,7 +48,13 @@ export {
 } from './fakes/keyValueStores';
 export { findSharedFile, listSharedFiles, listSharedTexts } from './fakes/sharing';
 export { blockSockets, getOpenSocketCount, waitForOpenSocket } from './fakes/sockets';
-export { listPickerOptions, pressButton, selectPickerOption, typeText } from './input';
+export {
+  listPickerOptions,
+  pressButton,
+  pressElement,
+  selectPickerOption,
+  typeText,
+} from './input';
 export { launchApp, restartApp } from './launchApp';
 export { switchToNewPhone, terminateApp } from './phone';
 export * from './requestHandlers';

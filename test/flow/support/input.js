@@ -46,6 +46,11 @@ async function findSingleView(description, listViews) {
   return views[0];
 }
 
+/** The event has no position, as with a screen reader, so two presses are never a double tap. */
+export function pressElement(element) {
+  fireEvent.press(element, { nativeEvent: {} });
+}
+
 /**
  * Presses the one enabled pressable, of any role, whose accessibility label matches name. When no
  * label matches, its text can. container limits the search.
@@ -59,7 +64,7 @@ export async function pressButton(name, container) {
     const labeledPressables = pressables.filter((view) => hasLabel(view, name));
     return labeledPressables.length > 0 ? labeledPressables : pressables;
   });
-  fireEvent.press(button);
+  pressElement(button);
 }
 
 /** Replaces the text of the one TextInput whose accessibility label matches label. */

@@ -1,11 +1,11 @@
 // The steps of a driver's inspection, on the screens.
 
 import { ACKNOWLEDGMENT_STATEMENT, DRIVER_STATEMENT, formatVehicleName } from '@rigwalk/common';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { listStoredFiles, readStoredFile } from './fakes/fileSystem';
 import { createJpeg } from './fakes/imageManipulator';
 import { queueCameraPhoto } from './fakes/imagePicker';
-import { pressButton, typeText } from './input';
+import { pressButton, pressElement, typeText } from './input';
 import waitForValue from './waitForValue';
 
 const START_BUTTON_LABELS = { pre_trip: 'Start pre-trip', post_trip: 'Start post-trip' };
@@ -55,7 +55,7 @@ export function passRemainingItems() {
   screen
     .getAllByLabelText(/^Pass: /)
     .filter((passButton, index) => !isChecked(passButton) && !isChecked(defectButtons[index]))
-    .forEach((passButton) => fireEvent.press(passButton));
+    .forEach(pressElement);
 }
 
 /** Enters the readings, passes the remaining items and signs. It does not press Submit. */
