@@ -5,9 +5,10 @@ import Icon from './Icon';
 import IconCircle from './IconCircle';
 import Touchable from './Touchable';
 
-/** A row of a settings list or an action sheet. */
+/** A row of a settings list or an action sheet. iconColors is { color, backgroundColor }. */
 export default function ActionRow({
   icon,
+  iconColors,
   label,
   description,
   isDestructive = false,
@@ -19,10 +20,10 @@ export default function ActionRow({
     <Touchable
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
-      <IconCircle icon={icon} diameter={44} />
+      <IconCircle icon={icon} diameter={44} {...iconColors} />
       <View style={styles.text}>
         <AppText variant="label" color={isDestructive ? COLOR_TOKENS.danger : COLOR_TOKENS.text}>
           {label}

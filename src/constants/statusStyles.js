@@ -1,6 +1,6 @@
 // Props for StatusPill, by status value.
 
-import { SERVICE_STATUS_LABELS } from '@rigwalk/common';
+import { MEMBER_ROLE_LABELS, SERVICE_STATUS_LABELS } from '@rigwalk/common';
 import { COLOR_TOKENS } from './theme';
 
 export const INSPECTION_STATUS_STYLES = {
@@ -28,5 +28,12 @@ export const SERVICE_STATUS_STYLES = {
     color: COLOR_TOKENS.warning,
   },
 };
+
+export const MEMBER_ROLE_STYLES = {
+  admin: { label: MEMBER_ROLE_LABELS.admin, color: COLOR_TOKENS.brand },
+  driver: { label: MEMBER_ROLE_LABELS.driver, color: COLOR_TOKENS.charcoal },
+};
+
+export const DEFAULT_TEMPLATE_STATUS_STYLE = { label: 'Default', color: COLOR_TOKENS.success };
 
 export const ARCHIVED_STATUS_STYLE = { label: 'Archived', color: COLOR_TOKENS.neutral };

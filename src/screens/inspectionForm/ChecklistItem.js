@@ -2,10 +2,10 @@ import { ITEM_RESULT, ITEM_RESULT_LABELS } from '@rigwalk/common';
 import { memo, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import ChoiceGroup from '../../components/ChoiceGroup';
 import IconButton from '../../components/IconButton';
 import { COLOR_TOKENS } from '../../constants/theme';
 import createOptions from '../../utils/createOptions';
+import ChoiceGroup from './ChoiceGroup';
 import { changeItemResult } from './defectRepeats';
 import ItemCard from './ItemCard';
 

@@ -2,11 +2,11 @@ import { formatInteger, FUEL_LEVEL_LABELS, MAX_MILEAGE, ODOMETER_LABELS } from '
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
-import ChoiceGroup from '../../components/ChoiceGroup';
 import Notice from '../../components/Notice';
 import TextField from '../../components/TextField';
 import { TYPOGRAPHY_TOKENS } from '../../constants/theme';
 import createOptions from '../../utils/createOptions';
+import ChoiceGroup from './ChoiceGroup';
 import FormCard from './FormCard';
 import getOdometerWarning from './getOdometerWarning';
 

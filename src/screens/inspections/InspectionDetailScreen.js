@@ -1,9 +1,8 @@
-import Notice from '../../components/Notice';
 import QueryStatus from '../../components/QueryStatus';
+import RetryNotice from '../../components/RetryNotice';
 import Screen from '../../components/Screen';
 import useInspection from '../../hooks/useInspection';
 import usePullToRefresh from '../../hooks/usePullToRefresh';
-import { getErrorMessage } from '../../utils/errorMessages';
 import DeliveryNotice from './DeliveryNotice';
 import InspectionActions from './InspectionActions';
 import InspectionReport from './InspectionReport';
@@ -31,10 +30,10 @@ export default function InspectionDetailScreen({ route }) {
     <>
       <DeliveryNotice inspectionId={inspectionId} isReceipt={isReceipt} />
       {query.isRefetchError && !isReceipt && (
-        <Notice
-          severity="warning"
+        <RetryNotice
           title="This may be out of date"
-          message={getErrorMessage(query.error)}
+          error={query.error}
+          onRetry={refreshProps.onRefresh}
         />
       )}
       <InspectionSummaryCard inspection={inspection} />

@@ -3,7 +3,7 @@ import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
 import CardHeader from '../../components/CardHeader';
 import IconRow from '../../components/IconRow';
-import { MEMBER_ROLE_STYLES } from '../../constants/memberStyles';
+import { MEMBER_ROLE_STYLES } from '../../constants/statusStyles';
 import { usePlatform } from '../../context/PlatformContext';
 import { useSession } from '../../context/SessionContext';
 import useAsyncAction from '../../hooks/useAsyncAction';

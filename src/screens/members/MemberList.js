@@ -50,7 +50,6 @@ export default function MemberList() {
             hint="Try a different search or filter."
           />
         }
-        keyboardDismissMode="on-drag"
       />
       {selectedMember && (
         <MemberSheet member={selectedMember} onClose={() => setSelectedMember(null)} />

@@ -3,7 +3,7 @@ import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import CardHeader from '../../components/CardHeader';
 import IconRow from '../../components/IconRow';
-import { MEMBER_ROLE_STYLES } from '../../constants/memberStyles';
+import { MEMBER_ROLE_STYLES } from '../../constants/statusStyles';
 import { COLOR_TOKENS, SPACING_TOKENS } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
 

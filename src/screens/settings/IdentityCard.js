@@ -3,7 +3,7 @@ import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
 import StatusPill from '../../components/StatusPill';
-import { MEMBER_ROLE_STYLES } from '../../constants/memberStyles';
+import { MEMBER_ROLE_STYLES } from '../../constants/statusStyles';
 import { SPACING_TOKENS } from '../../constants/theme';
 
 export default function IdentityCard({ member, organization }) {

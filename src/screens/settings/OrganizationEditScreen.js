@@ -26,7 +26,7 @@ export default function OrganizationEditScreen() {
       <OrganizationNameField control={form.control} name="name" />
       <TimeZoneField
         control={form.control}
-        hint="Decides which day a report belongs to on the dashboard and in exports."
+        hint="Decides which day a report belongs to on Home and in exports."
       />
       <FormTextField
         control={form.control}

@@ -9,7 +9,7 @@ import { useSession } from '../../context/SessionContext';
 import { formatCount } from '../../utils/textFormats';
 
 function createOption({ id, name, vehicle_type, items }) {
-  const vehicleTypeLabel = VEHICLE_TYPE_LABELS[vehicle_type] ?? 'Any vehicle';
+  const vehicleTypeLabel = VEHICLE_TYPE_LABELS[vehicle_type] ?? 'Any vehicle type';
   return {
     value: id,
     label: name,

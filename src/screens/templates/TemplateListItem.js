@@ -5,12 +5,10 @@ import Card from '../../components/Card';
 import CardHeader from '../../components/CardHeader';
 import IconRow from '../../components/IconRow';
 import Touchable from '../../components/Touchable';
+import { ARCHIVED_STATUS_STYLE, DEFAULT_TEMPLATE_STATUS_STYLE } from '../../constants/statusStyles';
 import { COLOR_TOKENS, SPACING_TOKENS } from '../../constants/theme';
 import { formatCount } from '../../utils/textFormats';
 import useTemplateArchiving from './useTemplateArchiving';
-
-const DEFAULT_STATUS_STYLE = { label: 'Default', color: COLOR_TOKENS.success };
-const ARCHIVED_STATUS_STYLE = { label: 'Archived', color: COLOR_TOKENS.neutral };
 
 function TemplateSummary({ template, statusStyle }) {
   return (
@@ -67,7 +65,7 @@ export default function TemplateListItem({ template, onEdit, onDuplicate }) {
       <Touchable onPress={onEdit}>
         <TemplateSummary
           template={template}
-          statusStyle={template.is_default && DEFAULT_STATUS_STYLE}
+          statusStyle={template.is_default && DEFAULT_TEMPLATE_STATUS_STYLE}
         />
       </Touchable>
       <View style={styles.actions}>

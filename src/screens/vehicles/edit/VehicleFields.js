@@ -14,6 +14,7 @@ import PickerField from '../../../components/PickerField';
 import ScreenScrollView from '../../../components/ScreenScrollView';
 import SectionTitle from '../../../components/SectionTitle';
 import createOptions from '../../../utils/createOptions';
+import { createNextKeyProps } from '../../../utils/enterKeyProps';
 import MakeField from './MakeField';
 
 const VEHICLE_TYPE_OPTIONS = createOptions(VEHICLE_TYPE_LABELS);
@@ -43,7 +44,7 @@ function FormPickerField({ control, name, ...pickerFieldProps }) {
   );
 }
 
-/** The fields that a new and an existing vehicle share. children fill the Odometer section. */
+/** The fields that a new and an existing vehicle share. children fill the Mileage section. */
 export default function VehicleFields({ form, children }) {
   const { control, formState } = form;
   const scrollViewRef = useRef(null);
@@ -55,14 +56,6 @@ export default function VehicleFields({ form, children }) {
       scrollViewRef.current.scrollTo({ y: 0 });
     }
   }, [hasVehicleTypeError, formState.submitCount]);
-
-  function createNextKeyProps(nextFieldName) {
-    return {
-      enterKeyHint: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => form.setFocus(nextFieldName),
-    };
-  }
 
   return (
     <ScreenScrollView ref={scrollViewRef}>
@@ -82,7 +75,7 @@ export default function VehicleFields({ form, children }) {
         placeholder="Choose a type"
         options={VEHICLE_TYPE_OPTIONS}
       />
-      <MakeField control={control} {...createNextKeyProps('model')} />
+      <MakeField control={control} {...createNextKeyProps(form, 'model')} />
       <FormTextField
         control={control}
         name="model"
@@ -108,7 +101,7 @@ export default function VehicleFields({ form, children }) {
         labelDetail="Optional"
         placeholder={`${VIN_LENGTH} letters and digits`}
         {...IDENTIFIER_INPUT_PROPS}
-        {...createNextKeyProps('plate')}
+        {...createNextKeyProps(form, 'plate')}
       />
       <FormTextField
         control={control}
@@ -118,7 +111,7 @@ export default function VehicleFields({ form, children }) {
         maxLength={MAX_PLATE_LENGTH}
         {...IDENTIFIER_INPUT_PROPS}
       />
-      <SectionTitle title="Odometer" hasRule />
+      <SectionTitle title="Mileage" hasRule />
       {children}
     </ScreenScrollView>
   );

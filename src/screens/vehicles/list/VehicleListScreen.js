@@ -56,7 +56,6 @@ export default function VehicleListScreen({ navigation, route }) {
             onClearFilter={() => setFilter({})}
           />
         }
-        keyboardDismissMode="on-drag"
         {...refreshProps}
       />
     </Screen>

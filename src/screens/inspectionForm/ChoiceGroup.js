@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { COLOR_TOKENS, RADIUS_TOKENS, SIZE_TOKENS, SPACING_TOKENS } from '../constants/theme';
-import AppText from './AppText';
-import Field from './Field';
-import Icon from './Icon';
-import Touchable from './Touchable';
+import AppText from '../../components/AppText';
+import Field from '../../components/Field';
+import Icon from '../../components/Icon';
+import Touchable from '../../components/Touchable';
+import { COLOR_TOKENS, RADIUS_TOKENS, SIZE_TOKENS, SPACING_TOKENS } from '../../constants/theme';
 
 function Choice({
   label,
