@@ -21,19 +21,6 @@ import {
 
 export const DELETION_CONFIRMATION_TEXT = 'DELETE';
 
-// Intl also accepts offsets and abbreviations, which would put reports on the wrong day: "-05:00"
-// and "EST" have no daylight saving time, and "AST" is Alaska, not the Atlantic zone.
-const TIME_ZONE_NAME_PATTERN = /^(UTC|GMT|[A-Z].{3,})$/i;
-
-function isTimeZoneName(timeZone) {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    return TIME_ZONE_NAME_PATTERN.test(timeZone);
-  } catch {
-    return false;
-  }
-}
-
 function createAccessCodeSchema(missingMessage) {
   return createRequiredTextSchema(MAX_ACCESS_CODE_INPUT_LENGTH, missingMessage).transform((code) =>
     code.replace(/[\s-]/g, '').toUpperCase(),
@@ -58,10 +45,7 @@ const organizationNameSchema = createRequiredTextSchema(
   MAX_NAME_LENGTH,
   'Enter the organization name',
 ).min(MIN_ORGANIZATION_NAME_LENGTH, `Use at least ${MIN_ORGANIZATION_NAME_LENGTH} characters`);
-const timeZoneSchema = createRequiredTextSchema(MAX_NAME_LENGTH, 'Choose a time zone').refine(
-  isTimeZoneName,
-  'Choose a time zone such as America/Chicago',
-);
+const timeZoneSchema = createRequiredTextSchema(MAX_NAME_LENGTH, 'Choose a time zone');
 const roleSchema = z.enum(MEMBER_ROLE, 'Choose Driver or Administrator');
 const inviteCodeSchema = createAccessCodeSchema('Enter the invite code');
 const deletionConfirmationSchema = z

@@ -17,7 +17,6 @@ describe('registrationSchema', () => {
   test.each([
     ['email', ' Alex@Example.TEST ', 'alex@example.test'],
     ['password', ' spaces stay ', ' spaces stay '],
-    ['time_zone', 'America/Indiana/Knox', 'America/Indiana/Knox'],
     ['time_zone', undefined, 'UTC'],
   ])('parses %s %j as %j', (fieldName, value, expectedValue) => {
     const registration = registrationSchema.parse({ ...REGISTRATION, [fieldName]: value });
@@ -31,13 +30,20 @@ describe('registrationSchema', () => {
     ['email', 'alex admin@example.test'],
     ['password', 'x'.repeat(7)],
     ['password', 'x'.repeat(129)],
-    ['time_zone', 'EST'],
-    ['time_zone', '-05:00'],
-    ['time_zone', 'America/Springfield'],
+    ['time_zone', ' '],
   ])('rejects %s %j', (fieldName, value) => {
     const { error } = registrationSchema.safeParse({ ...REGISTRATION, [fieldName]: value });
 
     expect(error.issues).toMatchObject([{ path: [fieldName] }]);
+  });
+
+  test('accepts a time_zone that the local Intl lacks', () => {
+    const { error } = registrationSchema.safeParse({
+      ...REGISTRATION,
+      time_zone: 'America/Springfield',
+    });
+
+    expect(error).toBeUndefined();
   });
 });
 

@@ -15,6 +15,7 @@ import {
   registerOrganization,
   revokeSession,
 } from '../controllers/authController.js';
+import validateTimeZone from '../validateTimeZone.js';
 import { ROUTE_ACCESS } from './routeAccess.js';
 
 export default [
@@ -23,7 +24,7 @@ export default [
     path: '/auth/register-org',
     access: ROUTE_ACCESS.PUBLIC,
     summary: 'Create an organization and its first administrator',
-    schemas: { body: registrationSchema },
+    schemas: { body: registrationSchema.superRefine(validateTimeZone) },
     handler: registerOrganization,
   },
   {

@@ -1,5 +1,6 @@
 import { organizationUpdateSchema } from '@rigwalk/common';
 import { updateOwnOrganization } from '../controllers/organizationController.js';
+import validateTimeZone from '../validateTimeZone.js';
 import { ROUTE_ACCESS } from './routeAccess.js';
 
 export default [
@@ -8,7 +9,7 @@ export default [
     path: '/organization',
     access: ROUTE_ACCESS.ADMIN,
     summary: "Change the organization's name, time zone or USDOT number",
-    schemas: { body: organizationUpdateSchema },
+    schemas: { body: organizationUpdateSchema.superRefine(validateTimeZone) },
     handler: updateOwnOrganization,
   },
 ];

@@ -1,4 +1,4 @@
-import { organizationUpdateSchema } from '@rigwalk/common';
+import { isTimeZoneName } from '../../server/validateTimeZone';
 import { getTimeZoneOption, listTimeZoneOptions } from './timeZoneOptions';
 
 describe('listTimeZoneOptions', () => {
@@ -18,12 +18,10 @@ describe('listTimeZoneOptions', () => {
     expect(listTimeZoneOptions('xyzzy')).toEqual([]);
   });
 
-  test('offers only zones that the organization schema accepts', () => {
-    const refusedOptions = listTimeZoneOptions().filter(
-      ({ value }) => !organizationUpdateSchema.safeParse({ time_zone: value }).success,
-    );
+  test('offers only zones that the server accepts', () => {
+    const rejectedOptions = listTimeZoneOptions().filter(({ value }) => !isTimeZoneName(value));
 
-    expect(refusedOptions).toEqual([]);
+    expect(rejectedOptions).toEqual([]);
   });
 });
 

@@ -95,6 +95,13 @@ describe('POST /auth/register-org', () => {
     expect(rows[0].password_hash).toMatch(/^\$argon2id\$/);
   });
 
+  test('returns 422 for an unknown time_zone', async () => {
+    const response = await postRegistration({ time_zone: 'America/Springfield' });
+
+    expect(response.status).toBe(422);
+    expect(response.body.error.field_errors).toMatchObject([{ path: 'time_zone' }]);
+  });
+
   test('returns 422 with one message for each invalid field', async () => {
     const response = await postRegistration({ org_name: 'A', password: 'short' });
 
