@@ -60,7 +60,7 @@ test('lists a late upload first', async () => {
 });
 
 describe('filters', () => {
-  test('status', async () => {
+  test('status selects the reports with that status', async () => {
     await submitReport();
     const { id } = await submitReport();
     await adminClient.post(`/inspections/${id}/review`).expect(200);
@@ -68,7 +68,7 @@ describe('filters', () => {
     expect(await listInspectionIds({ status: 'reviewed' })).toEqual([id]);
   });
 
-  test('ids', async () => {
+  test('ids selects the listed reports', async () => {
     const firstReport = await submitReport();
     await submitReport();
     const thirdReport = await submitReport();
@@ -83,7 +83,7 @@ describe('filters', () => {
     expect(await listAllIds(driverClient, '/inspections', { ids: id })).toEqual([]);
   });
 
-  test('vehicle', async () => {
+  test('vehicle selects the reports of that vehicle', async () => {
     const otherVehicle = await createTestVehicle(adminClient);
     await submitInspection(driverClient, { vehicle_id: otherVehicle.id });
     const { id } = await submitReport();
@@ -91,7 +91,7 @@ describe('filters', () => {
     expect(await listInspectionIds({ vehicle: vehicle.id })).toEqual([id]);
   });
 
-  test('driver', async () => {
+  test('driver selects the reports of that driver', async () => {
     await submitReport(adminClient);
     const { id, driver_member_id } = await submitReport();
 

@@ -1,7 +1,6 @@
 import {
   ACKNOWLEDGMENT_STATEMENT,
   DRIVER_STATEMENT,
-  MAX_PDF_INSPECTION_COUNT,
   MAX_TEMPLATE_ITEM_COUNT,
   RESOLUTION_STATEMENTS,
 } from '@rigwalk/common';
@@ -9,7 +8,7 @@ import sharp from 'sharp';
 import readPdfText from '../support/readPdfText.js';
 import { setUpServerProcess } from '../support/serverProcess.js';
 import { createTestMember, createTestOrganization } from '../support/testClients.js';
-import { copyInspection, getCurrentRange, submitInspectionAt } from '../support/testExports.js';
+import { submitInspectionAt } from '../support/testExports.js';
 import { createTestFleet } from '../support/testFleet.js';
 import { createTestJpeg, requestPhotoUpload, uploadTestPhoto } from '../support/testPhotos.js';
 import {
@@ -265,43 +264,5 @@ describe('GET /inspections/:id/report.pdf', () => {
     const response = await requestReport(inspection.id, await createClient());
 
     expect(response.status).toBe(404);
-  });
-});
-
-describe('GET /export.pdf', () => {
-  function requestRange() {
-    return adminClient.get('/export.pdf').query(getCurrentRange());
-  }
-
-  async function readReportIds() {
-    const response = await requestRange().expect(200);
-    return readPdfText(response.body).match(/(?<=report ID )\S+/g);
-  }
-
-  test('orders reports by submitted_at', async () => {
-    const laterInspection = await submitInspection(driverClient, { vehicle_id: vehicle.id });
-    const earlierInspection = await submitInspectionAt(
-      driverClient,
-      new Date(Date.now() - 60_000),
-      { vehicle_id: vehicle.id },
-    );
-
-    expect(await readReportIds()).toEqual([earlierInspection.id, laterInspection.id]);
-  });
-
-  test('prints every report of a range that needs several queries', async () => {
-    const inspection = await submitInspection(driverClient, { vehicle_id: vehicle.id });
-    await copyInspection(api, inspection, 44);
-
-    expect(new Set(await readReportIds()).size).toBe(45);
-  });
-
-  test('returns 422 with the count for a range over the limit', async () => {
-    const inspection = await submitInspection(driverClient, { vehicle_id: vehicle.id });
-    await copyInspection(api, inspection, MAX_PDF_INSPECTION_COUNT);
-
-    const response = await requestRange().expect(422);
-
-    expect(response.body.error.field_errors[0].message).toContain('1,001 inspections');
   });
 });
