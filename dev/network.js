@@ -3,21 +3,14 @@ import net from 'node:net';
 import os from 'node:os';
 import process from 'node:process';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { parsePort } from '../server/config.js';
 
 const DEFAULT_PORTS = { PORT: 4000, METRO_PORT: 8081, PREVIEW_PORT: 8082 };
-const MAX_PORT = 65535;
 const POLL_INTERVAL_MS = 250;
 
 /** Returns the port in the environment variable variableName, a key of DEFAULT_PORTS. */
 export function readPort(variableName) {
-  const value = process.env[variableName] || DEFAULT_PORTS[variableName];
-  const port = Number(value);
-  if (!Number.isInteger(port) || port < 1 || port > MAX_PORT) {
-    throw new Error(
-      `${variableName} must be an integer from 1 to ${MAX_PORT}, received "${value}"`,
-    );
-  }
-  return port;
+  return parsePort(variableName, process.env[variableName] || DEFAULT_PORTS[variableName]);
 }
 
 /** Returns the result of readPort, and throws when that port cannot be bound. */

@@ -27,13 +27,12 @@ function readJwtSecret({ JWT_SECRET = '' }) {
   return JWT_SECRET;
 }
 
-function readPort({ PORT }) {
-  if (!PORT) {
-    return DEFAULT_PORT;
-  }
-  const port = Number(PORT);
+export function parsePort(variableName, value) {
+  const port = Number(value);
   if (!Number.isInteger(port) || port < 1 || port > MAX_PORT) {
-    throw new Error(`PORT must be an integer from 1 to ${MAX_PORT}, received "${PORT}"`);
+    throw new Error(
+      `${variableName} must be an integer from 1 to ${MAX_PORT}, received "${value}"`,
+    );
   }
   return port;
 }
@@ -99,7 +98,7 @@ export function readConfig(environment) {
     jwtSecret: readJwtSecret(environment),
     // Without a host, Node listens on all interfaces.
     host: environment.HOST || undefined,
-    port: readPort(environment),
+    port: parsePort('PORT', environment.PORT || DEFAULT_PORT),
     tlsOptions: readTlsOptions(environment),
     trustProxy: readTrustProxy(environment),
     isHttpsRequired: true,

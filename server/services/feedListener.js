@@ -1,7 +1,7 @@
 import { createDedicatedClient, pingDatabase } from '../models/database.js';
 import { listenForNotifications } from '../models/feedModel.js';
 
-export const LISTENER_APPLICATION_NAME = 'rigwalk-feed-listener';
+const LISTENER_APPLICATION_NAME = 'rigwalk-feed-listener';
 const RECONNECT_DELAY_MS = 500;
 
 /** Keeps one LISTEN connection open, and reconnects after calling onDisconnect when it is lost. */

@@ -1,13 +1,10 @@
-import { formatISO, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 import { useState } from 'react';
+import { formatCalendarDate } from '../../../src/utils/dateRanges';
 import SystemDialog from './SystemDialog';
 
-function formatInputDate(date) {
-  return formatISO(date, { representation: 'date' });
-}
-
 export default function DatePicker({ value, maximumDate, accessibilityLabel, onSelect, onClose }) {
-  const [dateText, setDateText] = useState(formatInputDate(value));
+  const [dateText, setDateText] = useState(formatCalendarDate(value));
 
   return (
     <SystemDialog
@@ -25,7 +22,7 @@ export default function DatePicker({ value, maximumDate, accessibilityLabel, onS
         required
         aria-label={accessibilityLabel}
         value={dateText}
-        max={maximumDate && formatInputDate(maximumDate)}
+        max={maximumDate && formatCalendarDate(maximumDate)}
         onChange={(event) => setDateText(event.target.value)}
       />
     </SystemDialog>
