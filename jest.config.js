@@ -1,6 +1,15 @@
+import { availableParallelism } from 'node:os';
+
+// An API instance opens up to 14 connections, and PostgreSQL allows 100 by default.
+const MAX_WORKER_COUNT = 4;
+
+// Jest's sandbox makes every read of a global slow, so it passes these to each module as arguments.
+const sandboxInjectedGlobals = ['Array', 'Error', 'JSON', 'Map', 'Math', 'Object', 'Set', 'Symbol'];
+
 // Jest 29 runs CommonJS, so Babel converts the ES modules of the Node projects.
 const nodeProject = {
   testEnvironment: 'node',
+  sandboxInjectedGlobals,
   transform: {
     '\\.js$': [
       'babel-jest',
@@ -18,12 +27,16 @@ function createFlowProject(platform, otherPlatform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/flow/**/*.test.js', `!**/*.${otherPlatform}.test.js`],
     resolver: '<rootDir>/test/flow/support/resolver.cjs',
+    sandboxInjectedGlobals,
     setupFiles: ['<rootDir>/test/flow/support/mockLibraries.js'],
     setupFilesAfterEnv: ['<rootDir>/test/flow/support/setUpEnvironment.js'],
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+        {
+          configFile: './test/flow/support/babel.config.cjs',
+          caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+        },
       ],
     },
     transformIgnorePatterns: [
@@ -36,7 +49,8 @@ function createFlowProject(platform, otherPlatform) {
 export default {
   globalSetup: '<rootDir>/test/support/globalSetup.js',
   globalTeardown: '<rootDir>/test/support/globalTeardown.js',
-  testTimeout: 60_000,
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  testTimeout: 120_000,
   projects: [
     {
       ...nodeProject,

@@ -1,11 +1,11 @@
 import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { promisify } from 'node:util';
 import pg from 'pg';
 import { createTestDatabase } from '../test/support/testDatabase.js';
+import waitUntil from '../test/support/waitUntil.js';
 import { getDatabaseUrl } from './databaseServer.js';
-import { createSeedAccounts } from './seed/seedAccounts.js';
-import startDevelopmentApi from './startDevelopmentApi.js';
 
 // A child process, because Jest cannot load node-pg-migrate and faker, which are ES modules only.
 function runPrepareDatabase(databaseUrl) {
@@ -24,34 +24,41 @@ async function queryValues(databaseUrl, statement) {
   return rows.flat();
 }
 
-function listDefectStatuses(databaseUrl) {
-  return queryValues(databaseUrl, 'SELECT DISTINCT status FROM defects ORDER BY status');
+function waitForRow(databaseUrl, statement) {
+  return waitUntil(async () => (await queryValues(databaseUrl, statement)).length > 0);
 }
 
-async function createPartlySeededDatabase() {
-  const databaseUrl = await createTestDatabase();
-  await queryValues(databaseUrl, 'CREATE TABLE development_seed_pending ()');
-  const api = await startDevelopmentApi({ databaseUrl });
-  await createSeedAccounts(api.url);
-  await api.stop();
-  return databaseUrl;
+async function interruptSeed(databaseUrl) {
+  const run = runPrepareDatabase(databaseUrl);
+  // The first output follows the creation of the database.
+  await once(run.child.stdout, 'data');
+  await waitForRow(databaseUrl, "SELECT 1 FROM pg_tables WHERE tablename = 'inspections'");
+  await waitForRow(databaseUrl, 'SELECT 1 FROM inspections');
+  run.child.kill('SIGKILL');
+  await expect(run).rejects.toMatchObject({ signal: 'SIGKILL' });
 }
 
-describe('a database that did not exist', () => {
+describe('a new database, prepared again after an interrupted seed', () => {
   // The global teardown drops the databases that have this prefix.
   const databaseUrl = getDatabaseUrl(
     `${process.env.TEST_TEMPLATE_DATABASE_NAME}_${randomBytes(4).toString('hex')}`,
   );
 
-  beforeAll(() => runPrepareDatabase(databaseUrl));
+  beforeAll(async () => {
+    await interruptSeed(databaseUrl);
+    await runPrepareDatabase(databaseUrl);
+  });
 
   test('has defects in every status', async () => {
-    const statuses = await listDefectStatuses(databaseUrl);
+    const statuses = await queryValues(
+      databaseUrl,
+      'SELECT DISTINCT status FROM defects ORDER BY 1',
+    );
 
     expect(statuses).toEqual(['acknowledged', 'open', 'resolved']);
   });
 
-  test('keeps its inspections on a second run', async () => {
+  test('keeps its inspections on a later run', async () => {
     const statement = 'SELECT id FROM inspections ORDER BY id';
     const expectedIds = await queryValues(databaseUrl, statement);
 
@@ -67,12 +74,4 @@ test('adds no test login to a database that has tables', async () => {
   await runPrepareDatabase(databaseUrl);
 
   expect(await queryValues(databaseUrl, 'SELECT email FROM users')).toEqual([]);
-});
-
-test('completes an interrupted seed', async () => {
-  const databaseUrl = await createPartlySeededDatabase();
-
-  await runPrepareDatabase(databaseUrl);
-
-  expect(await listDefectStatuses(databaseUrl)).toEqual(['acknowledged', 'open', 'resolved']);
 });

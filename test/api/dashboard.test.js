@@ -1,7 +1,7 @@
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { getCurrentDay } from '../../server/models/dateRange.js';
 import { setUpTestApi } from '../support/testApi.js';
-import { createTestOrganization } from '../support/testClients.js';
+import { createTestOrganization, DAYTIME_TIME_ZONE } from '../support/testClients.js';
 import {
   createTestVehicle,
   getResource,
@@ -11,14 +11,12 @@ import {
   submitInspection,
 } from '../support/testRecords.js';
 
-const TIME_ZONE = 'Pacific/Kiritimati';
-
 const api = setUpTestApi();
 let adminClient;
 let vehicle;
 
 beforeEach(async () => {
-  adminClient = await createTestOrganization(api, { time_zone: TIME_ZONE });
+  adminClient = await createTestOrganization(api, { time_zone: DAYTIME_TIME_ZONE });
   vehicle = await createTestVehicle(adminClient);
 });
 
@@ -28,7 +26,7 @@ function getDashboard() {
 
 test('returns zero counts for a new organization', async () => {
   await reportDefect(adminClient, { vehicle_id: vehicle.id });
-  const newAdminClient = await createTestOrganization(api, { time_zone: TIME_ZONE });
+  const newAdminClient = await createTestOrganization(api, { time_zone: DAYTIME_TIME_ZONE });
 
   expect(await getResource(newAdminClient, '/dashboard')).toEqual({
     unreviewed_count: 0,
@@ -36,7 +34,7 @@ test('returns zero counts for a new organization', async () => {
     open_defect_count: 0,
     uninspected_vehicle_count: 0,
     service_status_counts: { ready: 0, certification_required: 0, acknowledgment_required: 0 },
-    today: getCurrentDay(TIME_ZONE).date,
+    today: getCurrentDay(DAYTIME_TIME_ZONE).date,
   });
 });
 
@@ -55,7 +53,7 @@ test.each([
   [0, { submitted_today_count: 1, uninspected_vehicle_count: 0 }],
   [1, { submitted_today_count: 0, uninspected_vehicle_count: 1 }],
 ])('counts a report signed %i ms before local midnight as %j', async (offsetMs, expectedCounts) => {
-  const submitted_at = subMilliseconds(getCurrentDay(TIME_ZONE).startTime, offsetMs);
+  const submitted_at = subMilliseconds(getCurrentDay(DAYTIME_TIME_ZONE).startTime, offsetMs);
 
   await submitInspection(adminClient, { vehicle_id: vehicle.id, submitted_at });
 
@@ -68,7 +66,7 @@ test.each([
 ])(
   'lists a vehicle inspected %i ms before local midnight under inspected_today=%s',
   async (offsetMs, inspected_today) => {
-    const submitted_at = subMilliseconds(getCurrentDay(TIME_ZONE).startTime, offsetMs);
+    const submitted_at = subMilliseconds(getCurrentDay(DAYTIME_TIME_ZONE).startTime, offsetMs);
 
     await submitInspection(adminClient, { vehicle_id: vehicle.id, submitted_at });
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { runTransaction } from '../../server/models/database.js';
 import { lockVehicle } from '../../server/models/vehicleModel.js';
 import { setUpTestApi } from '../support/testApi.js';
+import { waitForBlockedQueries } from '../support/testDatabase.js';
 import { createTestFleet } from '../support/testFleet.js';
 import {
   createTestVehicle,
@@ -35,15 +36,6 @@ function repeatDefect({ id }, fields) {
     resultFields: { duplicate_of_defect_id: id, note: 'Still not fixed' },
     ...fields,
   });
-}
-
-async function waitForBlockedQueries(expectedCount) {
-  const { rowCount } = await api.pool.query(
-    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
-  if (rowCount < expectedCount) {
-    await waitForBlockedQueries(expectedCount);
-  }
 }
 
 describe('a repeat of an open defect', () => {
@@ -144,9 +136,9 @@ describe('a repeat opens a new defect', () => {
     await runTransaction(api.pool, async (client) => {
       await lockVehicle(client, { vehicleId: vehicle.id });
       pendingRequests.push(resolveDefect(adminClient, defect));
-      await waitForBlockedQueries(1);
+      await waitForBlockedQueries(api.pool, 1);
       pendingRequests.push(repeatDefect(defect));
-      await waitForBlockedQueries(2);
+      await waitForBlockedQueries(api.pool, 2);
     });
 
     const [, repeat] = await Promise.all(pendingRequests);

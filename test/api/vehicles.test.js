@@ -1,5 +1,9 @@
 import { setUpTestApi } from '../support/testApi.js';
-import { createTestMember, createTestOrganization } from '../support/testClients.js';
+import {
+  createTestMember,
+  createTestOrganization,
+  DAYTIME_TIME_ZONE,
+} from '../support/testClients.js';
 import {
   createTestVehicle,
   getResource,
@@ -23,7 +27,7 @@ const api = setUpTestApi();
 let adminClient;
 
 beforeEach(async () => {
-  adminClient = await createTestOrganization(api);
+  adminClient = await createTestOrganization(api, { time_zone: DAYTIME_TIME_ZONE });
 });
 
 describe('POST /vehicles', () => {

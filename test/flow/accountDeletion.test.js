@@ -23,10 +23,10 @@ import {
   typeText,
 } from './support';
 import { enterCredentials, queueUnsentReport, refocusApp, signIn } from './support/accountActions';
-import { setUpFlowApi } from './support/flowApi';
+import { getFlowApi } from './support/flowApi';
 import { attachCameraPhoto, startInspection } from './support/inspectionActions';
 
-const api = setUpFlowApi();
+const api = getFlowApi();
 let adminClient;
 let driverClient;
 let vehicle;
@@ -40,7 +40,7 @@ async function openDeletionScreen() {
   await pressButton('Delete account');
 }
 
-async function submitDeletion(buttonLabel = 'Delete my account') {
+async function submitDeletion(buttonLabel = 'Delete account') {
   await typeText('Type DELETE to confirm', 'DELETE');
   await pressButton(buttonLabel);
 }
@@ -74,7 +74,7 @@ describe('a driver', () => {
     await openDeletionScreen();
 
     await typeText('Type DELETE to confirm', 'yes');
-    await pressButton('Delete my account');
+    await pressButton('Delete account');
 
     await screen.findByRole('alert', { name: 'Type DELETE to confirm' });
     expect(listRequests('DELETE /me')).toEqual([]);
@@ -141,7 +141,7 @@ describe('a driver with an unsent report', () => {
     const alert = await answerAlert('Keep account');
 
     expect(alert.title).toBe('Discard 1 unsent inspection?');
-    await screen.findByRole('button', { name: 'Delete my account', busy: false });
+    await screen.findByRole('button', { name: 'Delete account', busy: false });
     expect(listRequests('DELETE /me')).toEqual([]);
   });
 
@@ -199,7 +199,7 @@ describe('one of two administrators', () => {
     const otherAdminClient = await createTestMember(adminClient, { role: 'admin' });
     await launchApp({ signedInAs: adminClient });
     await openDeletionScreen();
-    await screen.findByRole('button', { name: 'Delete my account', disabled: false });
+    await screen.findByRole('button', { name: 'Delete account', disabled: false });
     await patchMember(adminClient, otherAdminClient, { role: 'driver' }).expect(200);
 
     await submitDeletion();
@@ -210,7 +210,7 @@ describe('one of two administrators', () => {
 
 describe('a deactivated member', () => {
   async function submitDeletionFromSignIn() {
-    await pressButton('Delete my account');
+    await pressButton('Delete account');
     await enterCredentials(driverClient.credentials);
     await submitDeletion('Delete account');
   }

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
-import { createTestOrganization } from '../support/testClients';
+import { createTestOrganization, DAYTIME_TIME_ZONE } from '../support/testClients';
 import { createTestFleet } from '../support/testFleet';
 import {
   blockSockets,
@@ -10,11 +10,11 @@ import {
   pressButton,
   typeText,
 } from './support';
-import { setUpFlowApi } from './support/flowApi';
+import { getFlowApi } from './support/flowApi';
 import { attachCameraPhoto, startInspection, submitForm } from './support/inspectionActions';
 import { inspectNewVehicle, listLoadedRows } from './support/inspectionLists';
 
-const api = setUpFlowApi();
+const api = getFlowApi();
 
 function listUnitNumbers() {
   return listLoadedRows().map((row) => row.unit_number);
@@ -44,7 +44,7 @@ describe('an organization with reports', () => {
 
   // Unit 104 has an open defect from today. Unit 212 is archived, with an older, reviewed report.
   beforeAll(async () => {
-    fleet = await createTestFleet(api);
+    fleet = await createTestFleet(api, { time_zone: DAYTIME_TIME_ZONE });
     const { adminClient } = fleet;
     const submitted_at = subDays(Date.now(), 10).toISOString();
     const { id, vehicle_id } = await inspectNewVehicle(fleet, '212', { submitted_at });

@@ -24,7 +24,7 @@ import {
   switchToNewPhone,
   typeText,
 } from './support';
-import { setUpFlowApi } from './support/flowApi';
+import { getFlowApi } from './support/flowApi';
 import {
   confirmResolvedDefects,
   markDefect,
@@ -35,7 +35,7 @@ import {
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-const api = setUpFlowApi();
+const api = getFlowApi();
 let adminClient;
 let driverClient;
 let vehicle;

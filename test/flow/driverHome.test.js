@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestFleet } from '../support/testFleet';
 import { submitInspection } from '../support/testRecords';
 import { launchApp, moveToBackground, moveToForeground, pressButton } from './support';
-import { setUpFlowApi } from './support/flowApi';
+import { getFlowApi } from './support/flowApi';
 import {
   inspectNewVehicle,
   listLoadedRows,
@@ -11,7 +11,7 @@ import {
   waitForRowCount,
 } from './support/inspectionLists';
 
-const api = setUpFlowApi();
+const api = getFlowApi();
 let fleet;
 
 beforeEach(async () => {

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
+import { setDate } from 'date-fns/setDate';
+import { subMonths } from 'date-fns/subMonths';
 import readPdfText from '../support/readPdfText';
+import { DAYTIME_TIME_ZONE } from '../support/testClients';
 import { createTestFleet } from '../support/testFleet';
+import { getResource } from '../support/testRecords';
 import {
   failRequest,
   findSharedFile,
@@ -15,25 +20,26 @@ import {
   selectDate,
   truncateResponse,
 } from './support';
-import { setUpFlowApi } from './support/flowApi';
+import { getFlowApi } from './support/flowApi';
 import { inspectNewVehicle, seedInspections } from './support/inspectionLists';
 
 const CSV_HEADER =
   'inspection_id,submitted_at,type,vehicle_unit,vin,driver,odometer,fuel,section,item,result,note,resolved,photo_reference';
 
-const api = setUpFlowApi();
+const api = getFlowApi();
 let fleet;
+let today;
 let lastMonthInspection;
 let currentInspection;
 
-/** Returns noon on the 15th of an earlier month in UTC, the time zone of a test organization. */
+/** Returns the 15th of the month that is monthsAgo before the organization's current one. */
 function getMidMonthDate(monthsAgo) {
-  const now = new Date();
-  return new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() - monthsAgo, 15, 12));
+  return subMonths(setDate(parseISO(today), 15), monthsAgo);
 }
 
 beforeAll(async () => {
-  fleet = await createTestFleet(api);
+  fleet = await createTestFleet(api, { time_zone: DAYTIME_TIME_ZONE });
+  ({ today } = await getResource(fleet.adminClient, '/dashboard'));
   lastMonthInspection = await inspectNewVehicle(fleet, '104', {
     submitted_at: getMidMonthDate(1).toISOString(),
   });

@@ -25,12 +25,12 @@ import {
   truncateResponse,
   waitForRequest,
 } from './support';
-import { setUpFlowApi } from './support/flowApi';
+import { getFlowApi } from './support/flowApi';
 import { startInspection, submitForm } from './support/inspectionActions';
 
 const PDF_ROUTE = 'GET /inspections/:id/report.pdf';
 
-const api = setUpFlowApi();
+const api = getFlowApi();
 let adminClient;
 let driverClient;
 let vehicle;
@@ -199,7 +199,7 @@ describe('photo viewer', () => {
     expireAccessToken();
 
     await pressButton('Open photo of Horn');
-    await waitFor(() => expect(screen.queryByText('Signature')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Signature')).not.toBeOnTheScreen());
 
     const image = await loadImage(screen.getByLabelText('Photo of Horn'));
     expect(image).toMatchObject({ width: 1600, height: 1200 });

@@ -27,7 +27,7 @@ import {
   waitForRequest,
   waitForResponse,
 } from './support';
-import { setUpFlowApi } from './support/flowApi';
+import { getFlowApi } from './support/flowApi';
 import {
   inspectNewVehicle,
   launchLiveFeed,
@@ -37,7 +37,7 @@ import {
   waitForRowCount,
 } from './support/inspectionLists';
 
-const api = setUpFlowApi();
+const api = getFlowApi();
 let fleet;
 
 beforeEach(async () => {
@@ -219,7 +219,7 @@ describe('connection', () => {
     ['the app returns to the foreground', moveToBackground, moveToForeground],
   ])('reconnects when %s', async (_description, suspendFeed, resumeFeed) => {
     suspendFeed();
-    await waitFor(() => expect(screen.queryByText('Live')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Live')).not.toBeOnTheScreen());
 
     resumeFeed();
 

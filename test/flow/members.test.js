@@ -12,14 +12,14 @@ import {
   waitForResponse,
 } from './support';
 import { joinWithInviteCode, refocusApp, resetPassword } from './support/accountActions';
-import { setUpFlowApi } from './support/flowApi';
+import { getFlowApi } from './support/flowApi';
 import { waitForOfflineCache } from './support/inspectionActions';
 import waitForValue from './support/waitForValue';
 
 const ACCESS_CODE_PATTERN = /(?<= is )[A-Z2-9]{4}-[A-Z2-9]{4}/;
 const DRIVER_HOME_TEXT = 'Tap Start inspection before your first trip.';
 
-const api = setUpFlowApi();
+const api = getFlowApi();
 let adminClient;
 let driverClient;
 
@@ -97,9 +97,9 @@ describe('members', () => {
     await openDriversScreen();
     await screen.findByText('Alex Admin (you)');
 
-    await typeText('Search by name or e-mail', 'DANA');
+    await typeText('Search members', 'DANA');
 
-    await waitFor(() => expect(screen.queryByText('Alex Admin (you)')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Alex Admin (you)')).not.toBeOnTheScreen());
     expect(await screen.findByText('Dana Driver')).toBeOnTheScreen();
   });
 

@@ -12,9 +12,9 @@ import {
   waitForResponse,
 } from './support';
 import { findSignInScreen, queueUnsentReport } from './support/accountActions';
-import { setUpFlowApi } from './support/flowApi';
+import { getFlowApi } from './support/flowApi';
 
-const api = setUpFlowApi();
+const api = getFlowApi();
 let adminClient;
 let driverClient;
 let vehicle;

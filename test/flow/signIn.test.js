@@ -30,10 +30,10 @@ import {
   resetPassword,
   signIn,
 } from './support/accountActions';
-import { setUpFlowApi } from './support/flowApi';
+import { getFlowApi } from './support/flowApi';
 import { waitForOfflineCache } from './support/inspectionActions';
 
-const api = setUpFlowApi();
+const api = getFlowApi();
 
 function createCredentials() {
   return { email: createTestEmail(), password: TEST_PASSWORD };

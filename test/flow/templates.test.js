@@ -14,10 +14,10 @@ import {
   waitForResponse,
 } from './support';
 import { enterCredentials, refocusApp } from './support/accountActions';
-import { setUpFlowApi } from './support/flowApi';
+import { getFlowApi } from './support/flowApi';
 import { fillPickerField } from './support/pickerField';
 
-const api = setUpFlowApi();
+const api = getFlowApi();
 
 let adminClient;
 

@@ -7,10 +7,10 @@ import {
   submitInspection,
 } from '../support/testRecords';
 import { failRequest, goOffline, interceptRequests, pressButton, typeText } from './support';
-import { setUpFlowApi } from './support/flowApi';
+import { getFlowApi } from './support/flowApi';
 import { openVehicleDetail, openVehicleList } from './support/vehicleActions';
 
-const api = setUpFlowApi();
+const api = getFlowApi();
 let adminClient;
 let vehicle;
 

@@ -10,12 +10,12 @@ import {
   pressButton,
   queueDocument,
 } from './support';
-import { setUpFlowApi } from './support/flowApi';
+import { getFlowApi } from './support/flowApi';
 import { openVehicleList } from './support/vehicleActions';
 
 const FLEET_CSV = 'EquipID,License#,Dept\n00712,AB123,Parks\n00713,CD456,Parks\n';
 
-const api = setUpFlowApi();
+const api = getFlowApi();
 let adminClient;
 
 beforeEach(async () => {

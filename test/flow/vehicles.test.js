@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createTestOrganization } from '../support/testClients';
+import { createTestOrganization, DAYTIME_TIME_ZONE } from '../support/testClients';
 import {
   createTestVehicle,
   getResource,
@@ -8,15 +8,15 @@ import {
   submitInspection,
 } from '../support/testRecords';
 import { answerAlert, launchApp, listPickerOptions, pressButton, typeText } from './support';
-import { setUpFlowApi } from './support/flowApi';
+import { getFlowApi } from './support/flowApi';
 import { fillPickerField, openPickerField } from './support/pickerField';
 import { openVehicleDetail, openVehicleList } from './support/vehicleActions';
 
-const api = setUpFlowApi();
+const api = getFlowApi();
 let adminClient;
 
 beforeEach(async () => {
-  adminClient = await createTestOrganization(api);
+  adminClient = await createTestOrganization(api, { time_zone: DAYTIME_TIME_ZONE });
 });
 
 function listVehicleNames() {

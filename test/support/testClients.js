@@ -3,6 +3,9 @@ import supertest from 'supertest';
 
 export const TEST_PASSWORD = 'test-password-1';
 
+// The local time here is between 06:00 and 18:00, so "today" cannot end during a test.
+export const DAYTIME_TIME_ZONE = new Date().getUTCHours() < 12 ? 'Asia/Dhaka' : 'America/Guatemala';
+
 export function createTestEmail() {
   return `member-${randomUUID()}@example.test`;
 }

@@ -3,7 +3,7 @@
 
 export { advanceTime } from './clock';
 export { expireAccessToken } from './expireAccessToken';
-export { answerAlert, findAlert, listOpenAlerts } from './fakes/alerts';
+export { answerAlert } from './fakes/alerts';
 export { goOffline, goOnline } from './fakes/connectivity';
 export { dismissDatePicker, selectDate } from './fakes/datePicker';
 export {
@@ -33,28 +33,16 @@ export {
 export { createJpeg, holdImageResize } from './fakes/imageManipulator';
 export {
   denyCameraPermission,
-  grantCameraPermission,
   holdCamera,
   queueCameraPhoto,
   queueGalleryPhoto,
   setPendingCameraPhoto,
 } from './fakes/imagePicker';
 export { getImageCacheClearCount, loadImage } from './fakes/imageView';
-export {
-  failStorageWrites,
-  readAsyncStorage,
-  readSecureStore,
-  writeAsyncStorage,
-} from './fakes/keyValueStores';
+export { failStorageWrites, readAsyncStorage, readSecureStore } from './fakes/keyValueStores';
 export { findSharedFile, listSharedFiles, listSharedTexts } from './fakes/sharing';
-export { blockSockets, getOpenSocketCount, waitForOpenSocket } from './fakes/sockets';
-export {
-  listPickerOptions,
-  pressButton,
-  pressElement,
-  selectPickerOption,
-  typeText,
-} from './input';
+export { blockSockets, getOpenSocketCount } from './fakes/sockets';
+export { listPickerOptions, pressButton, pressElement, typeText } from './input';
 export { launchApp, restartApp } from './launchApp';
 export { switchToNewPhone, terminateApp } from './phone';
 export * from './requestHandlers';

@@ -48,7 +48,7 @@ export function confirmResolvedDefects() {
 }
 
 /** Passes every item that has no answer yet. */
-export function passRemainingItems() {
+function passRemainingItems() {
   const defectButtons = screen.getAllByLabelText(/^Defect: /);
   const isChecked = (button) => button.props.accessibilityState.checked;
 

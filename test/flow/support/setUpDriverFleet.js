@@ -1,6 +1,6 @@
 import { createTestMember, createTestOrganization } from '../../support/testClients';
 import { createTestVehicle, getResource } from '../../support/testRecords';
-import { setUpFlowApi } from './flowApi';
+import { getFlowApi } from './flowApi';
 import { startInspection } from './inspectionActions';
 import { launchApp } from './launchApp';
 
@@ -9,7 +9,7 @@ import { launchApp } from './launchApp';
  * object has adminClient, driverClient and vehicle once a test starts.
  */
 export default function setUpDriverFleet() {
-  const api = setUpFlowApi();
+  const api = getFlowApi();
 
   const fleet = {
     /** Launches the app as the driver and starts an inspection of the vehicle. */

@@ -3,7 +3,8 @@ import { configure } from '@testing-library/react-native';
 import { startClock, stopClock } from './clock';
 import { installFakes, switchToNewPhone } from './phone';
 
-const ASYNC_QUERY_TIMEOUT_MS = 15_000;
+// With an empty cache, a query also waits for Babel to compile the libraries of a new screen.
+const ASYNC_QUERY_TIMEOUT_MS = 30_000;
 // react-native-draggable-flatlist 4.0.3 calls InteractionManager whenever its rows change.
 const EXPECTED_WARNING_PATTERN = /^InteractionManager has been deprecated/;
 

@@ -18,15 +18,6 @@ export function closeAlerts() {
   openAlerts = [];
 }
 
-export function listOpenAlerts() {
-  return openAlerts.map(describeAlert);
-}
-
-/** Waits for an alert and returns its title, message and buttonLabels. */
-export function findAlert() {
-  return waitForValue('an alert', () => listOpenAlerts().at(-1));
-}
-
 /** Waits until the top alert has buttonLabel, presses that button and returns the alert. */
 export async function answerAlert(buttonLabel) {
   const button = await waitForValue(`an alert with the button "${buttonLabel}"`, () =>

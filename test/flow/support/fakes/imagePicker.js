@@ -33,7 +33,7 @@ function getCameraPermission() {
 
 function requestCameraPermission() {
   if (state.permissionStatus === 'undetermined') {
-    grantCameraPermission();
+    state.permissionStatus = 'granted';
   }
   return getCameraPermission();
 }
@@ -69,10 +69,6 @@ export function installImagePicker() {
 
 export function resetImagePicker() {
   state = createInitialState();
-}
-
-export function grantCameraPermission() {
-  state.permissionStatus = 'granted';
 }
 
 export function denyCameraPermission() {

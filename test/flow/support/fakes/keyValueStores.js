@@ -59,10 +59,6 @@ export function readAsyncStorage() {
   return Object.fromEntries(asyncStorageEntries);
 }
 
-export function writeAsyncStorage(key, value) {
-  asyncStorageEntries.set(key, value);
-}
-
 export function readSecureStore() {
   return Object.fromEntries(secureStoreEntries);
 }

@@ -2,7 +2,6 @@
 
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 import NodeWebSocket from 'ws';
-import waitForValue from '../waitForValue';
 import { createNativeMethod } from './appProcess';
 import { CONNECTIVITY_EVENT, isOnline } from './connectivity';
 import { createUpstreamRequest } from './tlsProxy';
@@ -80,8 +79,4 @@ export function blockSockets() {
 
 export function getOpenSocketCount() {
   return [...socketsById.values()].filter((socket) => socket.readyState === socket.OPEN).length;
-}
-
-export async function waitForOpenSocket() {
-  await waitForValue('an open socket', getOpenSocketCount);
 }

@@ -1,16 +1,11 @@
 // Stands for the TLS proxy in front of the API: the app sees https and wss URLs.
 
 import { createProxyHeaders } from '../../../support/testClients';
+import { getFlowApi } from '../flowApi';
 
 export const API_URL = 'https://api.rigwalk.test';
 
 const API_ORIGINS = [API_URL, API_URL.replace('https', 'wss')];
-
-let upstreamUrl;
-
-export function setUpstreamUrl(url) {
-  upstreamUrl = url;
-}
 
 /** Returns the url and headers for the API process. A URL on any other origin fails the test. */
 export function createUpstreamRequest({ url, headers }) {
@@ -21,7 +16,7 @@ export function createUpstreamRequest({ url, headers }) {
     throw error;
   }
   return {
-    url: url.replace(origin, upstreamUrl),
+    url: url.replace(origin, getFlowApi().url),
     headers: { ...headers, ...createProxyHeaders() },
   };
 }
