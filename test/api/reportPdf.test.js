@@ -105,14 +105,17 @@ describe('GET /inspections/:id/report.pdf', () => {
     );
   });
 
-  test.each(['张伟', 'ਗੁਰਮੀਤ'])('prints the signature %s in a font of its script', async (name) => {
-    const inspection = await submitInspection(driverClient, {
-      vehicle_id: vehicle.id,
-      signature_name: name,
-    });
+  test.each(['张伟 (Wei)', '陳 (Chen)', 'ਗੁਰਮੀਤ (Gurmeet)'])(
+    'prints the signature %s in a font of its script',
+    async (name) => {
+      const inspection = await submitInspection(driverClient, {
+        vehicle_id: vehicle.id,
+        signature_name: name,
+      });
 
-    expect(await readReportText(inspection.id)).toContain(`Driver’s signature ${name}`);
-  });
+      expect(await readReportText(inspection.id)).toContain(`Driver’s signature ${name}`);
+    },
+  );
 
   test('prints the name of an emoji', async () => {
     const inspection = await submitInspection(driverClient, {

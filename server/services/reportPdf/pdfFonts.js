@@ -9,10 +9,11 @@ export const FONT_PATHS = {
   bold: requirePackage.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf'),
   oblique: requirePackage.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Oblique.ttf'),
   han: requirePackage.resolve(
-    '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
+    '@openfonts/noto-sans-sc_chinese-simplified/files/noto-sans-sc-chinese-simplified-400.woff',
   ),
+  // Version 5 of this package has no file with both Gurmukhi and Latin letters.
   gurmukhi: requirePackage.resolve(
-    '@expo-google-fonts/noto-sans-gurmukhi/400Regular/NotoSansGurmukhi_400Regular.ttf',
+    '@fontsource/noto-sans-gurmukhi/files/noto-sans-gurmukhi-all-400-normal.woff',
   ),
 };
 
