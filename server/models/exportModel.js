@@ -26,8 +26,8 @@ function escapeFormula(column) {
     THEN '''' || ${column} ELSE ${column} END`;
 }
 
-// The subquery formats the cells of an inspection and finds its photos and resolved defects once,
-// not once for each of its results.
+// The subquery formats the cells of an inspection and finds its photos and open defects once, not
+// once for each of its results. A long history has far fewer open defects than resolved ones.
 function buildCsvQuery(filter) {
   return `
     SELECT id_text AS inspection_id, submitted_at_text AS submitted_at, type, vehicle_unit, vin,
@@ -36,8 +36,9 @@ function buildCsvQuery(filter) {
       ${escapeFormula('item_label')} AS item,
       result,
       ${escapeFormula('note')} AS note,
-      CASE WHEN item_results.id = ANY (resolved_ids) THEN 'true' ELSE 'false' END AS resolved,
-      photo_keys ->> position::text AS photo_reference
+      CASE WHEN result = 'pass' OR item_results.id = ANY (open_result_ids)
+        THEN 'false' ELSE 'true' END AS resolved,
+      CASE WHEN photo_keys IS NOT NULL THEN photo_keys ->> position::text END AS photo_reference
     FROM (
       SELECT id, submitted_at, id::text AS id_text,
         format_timestamp(submitted_at) AS submitted_at_text, type,
@@ -46,13 +47,13 @@ function buildCsvQuery(filter) {
         CASE WHEN photo_key IS NOT NULL THEN (
           SELECT jsonb_object_agg(position, key) FROM photos WHERE inspection_id = inspections.id
         ) END AS photo_keys,
-        array_agg(item_result_id) AS resolved_ids
+        array_agg(item_result_id) FILTER (WHERE item_result_id IS NOT NULL) AS open_result_ids
       FROM inspections
         LEFT JOIN (
           SELECT item_result_id, defect_occurrences.inspection_id
           FROM defect_occurrences JOIN defects ON defects.id = defect_id
-          WHERE status <> 'open'
-        ) AS resolved_results ON resolved_results.inspection_id = inspections.id
+          WHERE status = 'open'
+        ) AS open_results ON open_results.inspection_id = inspections.id
       WHERE ${buildFilterCondition(filter)}
       GROUP BY id
       ORDER BY submitted_at, id

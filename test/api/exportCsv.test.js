@@ -128,6 +128,23 @@ test('marks a resolved defect and its repeat report as resolved', async () => {
   expect(await downloadHornRows()).toMatchObject([{ resolved: 'true' }, { resolved: 'true' }]);
 });
 
+test('marks no other result of the report as resolved', async () => {
+  const defectFields = { result: 'defect', note: 'Broken' };
+  const { item_results } = await submitInspection(driverClient, {
+    vehicle_id: vehicle.id,
+    resultsByLabel: { Horn: defectFields, Tires: defectFields },
+  });
+  const [openDefect, resolvedDefect] = item_results.filter(({ result }) => result === 'defect');
+  await resolveDefect(adminClient, resolvedDefect);
+
+  const rows = await downloadRows();
+
+  expect(rows.filter((row) => row.result === 'defect' || row.resolved !== 'false')).toMatchObject([
+    { item: openDefect.item_label, resolved: 'false' },
+    { item: resolvedDefect.item_label, resolved: 'true' },
+  ]);
+});
+
 test.each([
   'José Muñoz y Nguyễn 🚚',
   'The "left" one, maybe',
