@@ -1,12 +1,15 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { OPACITY_TOKENS } from '../constants/theme';
-import { createDoubleTapDetector } from './doubleTaps';
+import { isDoubleTap } from './doubleTaps';
 
-// One detector serves all controls: the second tap of a double tap reaches whichever control has
+// All controls share this, because the second tap of a double tap reaches whichever control has
 // replaced the first, such as the main button of the next screen.
-const isSecondTap = createDoubleTapDetector();
+let previousTap = null;
 
-/** A Pressable with the app's pressed and disabled appearance. A double tap is one press. */
+/**
+ * A Pressable with the app's pressed and disabled appearance. A double tap is one press, unless
+ * the control that gets the first tap has allowsDoubleTap.
+ */
 export default function Touchable({
   role = 'button',
   allowsDoubleTap = false,
@@ -17,9 +20,11 @@ export default function Touchable({
 }) {
   function handlePress({ nativeEvent, timeStamp }) {
     const tap = { x: nativeEvent.pageX, y: nativeEvent.pageY, timestampMs: timeStamp };
-    if (allowsDoubleTap || !isSecondTap(tap)) {
-      onPress?.();
+    if (previousTap && isDoubleTap(previousTap, tap)) {
+      return;
     }
+    previousTap = allowsDoubleTap ? null : tap;
+    onPress?.();
   }
 
   return (

@@ -1,5 +1,5 @@
 import { DRIVER_STATEMENT } from '@rigwalk/common';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSecondSession, createTestMember, patchMember } from '../support/testClients';
 import { findItemResult, getStandardTemplate } from '../support/testRecords';
 import {
@@ -102,6 +102,17 @@ describe('the queue', () => {
     await waitForDelivery();
 
     expect(await fleet.listStoredInspections()).toHaveLength(1);
+  });
+
+  test('keeps the receipt open when the second tap on Submit reaches Done', async () => {
+    const nativeEvent = { pageX: 200, pageY: 800 };
+    await fleet.openForm();
+    await completeForm();
+
+    fireEvent.press(screen.getByLabelText('Submit'), { nativeEvent, timeStamp: 0 });
+    fireEvent.press(await screen.findByLabelText('Done'), { nativeEvent, timeStamp: 200 });
+
+    expect(await screen.findByText('Sent to the office')).toBeOnTheScreen();
   });
 
   test('keeps the report queued and the driver signed in behind a captive portal', async () => {

@@ -14,11 +14,13 @@ const SELECTED_RESULT_STYLES = {
   [ITEM_RESULT.DEFECT]: { selectedIcon: 'warning', selectedColor: COLOR_TOKENS.danger },
 };
 
-function createResultOptions(itemLabel) {
+function createResultOptions({ item_label, required }) {
   return createOptions(ITEM_RESULT_LABELS).map((option) => ({
     ...option,
     ...SELECTED_RESULT_STYLES[option.value],
-    accessibilityLabel: `${option.label}: ${itemLabel}`,
+    accessibilityLabel: `${option.label}: ${item_label}`,
+    // A scroll can put the next item at this position. On an optional item, a second tap clears.
+    allowsDoubleTap: required,
   }));
 }
 
@@ -71,7 +73,7 @@ function ChecklistItem({ control, path, inspectionId, createViewRef }) {
       }
     >
       <ChoiceGroup
-        options={createResultOptions(item.item_label)}
+        options={createResultOptions(item)}
         value={item.result}
         errorMessage={controller.fieldState.error?.result?.message}
         onChange={selectResult}

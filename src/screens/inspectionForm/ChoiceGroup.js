@@ -10,6 +10,7 @@ function Choice({
   accessibilityLabel = label,
   selectedIcon,
   selectedColor = COLOR_TOKENS.charcoal,
+  allowsDoubleTap,
   isSelected,
   onPress,
 }) {
@@ -20,6 +21,7 @@ function Choice({
       role="radio"
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
+      allowsDoubleTap={allowsDoubleTap}
       onPress={onPress}
       style={[
         styles.choice,
@@ -36,7 +38,7 @@ function Choice({
   );
 }
 
-/** A row of large radio buttons. options is [{ value, label, accessibilityLabel?, selectedIcon?, selectedColor? }]. */
+/** A row of large radio buttons. Each of options has a value and the props of its Choice. */
 export default function ChoiceGroup({ options, value, onChange, ...fieldProps }) {
   return (
     <Field {...fieldProps}>
