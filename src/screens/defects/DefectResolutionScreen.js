@@ -19,9 +19,8 @@ import SignatureFields from '../../components/SignatureFields';
 import SubmitButton from '../../components/SubmitButton';
 import useFormSubmission from '../../hooks/useFormSubmission';
 import { useResolveDefect } from '../../hooks/useInspectionMutations';
-import useUnsavedChangesGuard from '../../hooks/useUnsavedChangesGuard';
 import createOptions from '../../utils/createOptions';
-import { showSuccessToast } from '../../utils/toasts';
+import useCloseAfterSave from '../useCloseAfterSave';
 import DefectSummaryCard from './DefectSummaryCard';
 
 const RESOLUTION_TYPE_OPTIONS = createOptions(RESOLUTION_TYPE_LABELS);
@@ -40,7 +39,7 @@ const MESSAGES_BY_CODE = {
  * route.params.defect has an item result's id, inspection_id, section, item_label, note, photo_key
  * and reported_at, and its vehicle's unit_number and vehicle_type.
  */
-export default function DefectResolutionScreen({ navigation, route }) {
+export default function DefectResolutionScreen({ route }) {
   const { defect } = route.params;
   const resolveDefect = useResolveDefect();
   const form = useForm({
@@ -56,13 +55,11 @@ export default function DefectResolutionScreen({ navigation, route }) {
   });
   const { control, getFieldState } = form;
   const { field: typeField } = useController({ control, name: 'resolution_type' });
-  const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
+  const closeScreen = useCloseAfterSave(form.formState.isDirty);
 
   async function saveResolution(resolution) {
     await resolveDefect({ inspectionId: defect.inspection_id, resolution });
-    showSuccessToast('Defect resolved');
-    disableGuard();
-    navigation.goBack();
+    closeScreen('Defect resolved');
   }
   const submission = useFormSubmission(form, saveResolution, MESSAGES_BY_CODE);
 

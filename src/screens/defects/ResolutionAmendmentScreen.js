@@ -7,12 +7,11 @@ import ScreenScrollView from '../../components/ScreenScrollView';
 import SubmitButton from '../../components/SubmitButton';
 import useFormSubmission from '../../hooks/useFormSubmission';
 import { useAmendResolutionNote } from '../../hooks/useInspectionMutations';
-import useUnsavedChangesGuard from '../../hooks/useUnsavedChangesGuard';
-import { showSuccessToast } from '../../utils/toasts';
+import useCloseAfterSave from '../useCloseAfterSave';
 import DefectSummaryCard from './DefectSummaryCard';
 
 /** route.params.defect has resolution_note and the fields that DefectResolutionScreen describes. */
-export default function ResolutionAmendmentScreen({ navigation, route }) {
+export default function ResolutionAmendmentScreen({ route }) {
   const { defect } = route.params;
   const amendResolutionNote = useAmendResolutionNote();
   const form = useForm({
@@ -20,13 +19,11 @@ export default function ResolutionAmendmentScreen({ navigation, route }) {
     defaultValues: { item_result_id: defect.id, resolution_note: defect.resolution_note },
   });
   const { isDirty } = form.formState;
-  const disableGuard = useUnsavedChangesGuard(isDirty);
+  const closeScreen = useCloseAfterSave(isDirty);
 
   const submission = useFormSubmission(form, async (amendment) => {
     await amendResolutionNote({ inspectionId: defect.inspection_id, amendment });
-    showSuccessToast('Note amended');
-    disableGuard();
-    navigation.goBack();
+    closeScreen('Note amended');
   });
 
   return (

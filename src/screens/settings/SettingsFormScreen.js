@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
@@ -7,22 +6,15 @@ import ScreenScrollView from '../../components/ScreenScrollView';
 import SubmitButton from '../../components/SubmitButton';
 import { SPACING_TOKENS } from '../../constants/theme';
 import useFormSubmission from '../../hooks/useFormSubmission';
-import useUnsavedChangesGuard from '../../hooks/useUnsavedChangesGuard';
-import { showSuccessToast } from '../../utils/toasts';
+import useCloseAfterSave from '../useCloseAfterSave';
 
 /** A screen whose Save button passes the values of form to onSave and then goes back. */
 export default function SettingsFormScreen({ title, form, successMessage, onSave, children }) {
-  const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
-  const disableGuard = useUnsavedChangesGuard(isDirty);
+  const closeScreen = useCloseAfterSave(isDirty);
   const submission = useFormSubmission(form, async (values) => {
     await onSave(values);
-    showSuccessToast(successMessage);
-    disableGuard();
-    // The member can leave the screen during a slow request.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen(successMessage);
   });
 
   return (

@@ -1,12 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import SubmitButton from '../../components/SubmitButton';
-import useUnsavedChangesGuard from '../../hooks/useUnsavedChangesGuard';
-import { showSuccessToast } from '../../utils/toasts';
+import useCloseAfterSave from '../useCloseAfterSave';
 import ChecklistEditor from './ChecklistEditor';
 import ChecklistSheet from './ChecklistSheet';
 import ItemToolbar from './ItemToolbar';
@@ -19,7 +17,6 @@ import VersionConflictSheet from './VersionConflictSheet';
 
 /** A template without an id is saved as a new one. */
 export default function TemplateForm({ title, template }) {
-  const navigation = useNavigation();
   // Saving against a refetched version would overwrite its changes without a version_conflict.
   const [baseTemplate] = useState(template);
   const form = useForm({
@@ -28,15 +25,10 @@ export default function TemplateForm({ title, template }) {
   });
   const editor = useChecklistEditor(form);
   const listRef = useRef(null);
-  const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
+  const closeScreen = useCloseAfterSave(form.formState.isDirty);
 
   const { submission, conflictSheetProps } = useTemplateSubmission(form, baseTemplate, () => {
-    disableGuard();
-    showSuccessToast('Template saved');
-    // The member can leave the screen during a slow request.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen('Template saved');
   });
 
   function scrollToRow(index) {

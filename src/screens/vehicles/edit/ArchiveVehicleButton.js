@@ -23,7 +23,10 @@ export default function ArchiveVehicleButton({ vehicle }) {
     if (isConfirmed) {
       await updateVehicle({ vehicleId: vehicle.id, archived: true });
       showSuccessToast(`${vehicleName} archived`);
-      navigation.goBack();
+      // The member can leave the screen during a slow request.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     }
   });
 

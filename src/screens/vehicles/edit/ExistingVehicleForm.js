@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { formatVehicleName } from '@rigwalk/common';
 import { useForm } from 'react-hook-form';
 import QueryStatus from '../../../components/QueryStatus';
@@ -7,10 +6,9 @@ import Screen from '../../../components/Screen';
 import SubmitButton from '../../../components/SubmitButton';
 import TextField from '../../../components/TextField';
 import useFormSubmission from '../../../hooks/useFormSubmission';
-import useUnsavedChangesGuard from '../../../hooks/useUnsavedChangesGuard';
 import useVehicle from '../../../hooks/useVehicle';
 import { useUpdateVehicle } from '../../../hooks/useVehicleMutations';
-import { showSuccessToast } from '../../../utils/toasts';
+import useCloseAfterSave from '../../useCloseAfterSave';
 import formatMileage from '../formatMileage';
 import RestoreVehicleButton from '../RestoreVehicleButton';
 import ArchiveVehicleButton from './ArchiveVehicleButton';
@@ -20,14 +18,13 @@ import { convertToFormValues, existingVehicleFormSchema } from './vehicleFormVal
 const TITLE = 'Edit vehicle';
 
 function LoadedVehicleForm({ vehicle }) {
-  const navigation = useNavigation();
   const updateVehicle = useUpdateVehicle();
   const form = useForm({
     resolver: zodResolver(existingVehicleFormSchema),
     defaultValues: convertToFormValues(vehicle),
   });
   const { dirtyFields, isDirty } = form.formState;
-  const disableGuard = useUnsavedChangesGuard(isDirty);
+  const closeScreen = useCloseAfterSave(isDirty);
 
   const submission = useFormSubmission(form, async (fields) => {
     // Sending an unedited field could overwrite another administrator's change.
@@ -35,9 +32,7 @@ function LoadedVehicleForm({ vehicle }) {
       Object.entries(fields).filter(([name]) => dirtyFields[name]),
     );
     const savedVehicle = await updateVehicle({ vehicleId: vehicle.id, ...changes });
-    showSuccessToast(`${formatVehicleName(savedVehicle)} saved`);
-    disableGuard();
-    navigation.goBack();
+    closeScreen(`${formatVehicleName(savedVehicle)} saved`);
   });
 
   return (

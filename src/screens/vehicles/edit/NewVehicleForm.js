@@ -1,31 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { formatVehicleName } from '@rigwalk/common';
 import { useForm } from 'react-hook-form';
 import FormTextField from '../../../components/FormTextField';
 import Screen from '../../../components/Screen';
 import SubmitButton from '../../../components/SubmitButton';
 import useFormSubmission from '../../../hooks/useFormSubmission';
-import useUnsavedChangesGuard from '../../../hooks/useUnsavedChangesGuard';
 import { useCreateVehicle } from '../../../hooks/useVehicleMutations';
-import { showSuccessToast } from '../../../utils/toasts';
+import useCloseAfterSave from '../../useCloseAfterSave';
 import VehicleFields from './VehicleFields';
 import { NEW_VEHICLE_FORM_VALUES, newVehicleFormSchema } from './vehicleFormValues';
 
 export default function NewVehicleForm() {
-  const navigation = useNavigation();
   const createVehicle = useCreateVehicle();
   const form = useForm({
     resolver: zodResolver(newVehicleFormSchema),
     defaultValues: NEW_VEHICLE_FORM_VALUES,
   });
-  const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
+  const closeScreen = useCloseAfterSave(form.formState.isDirty);
 
   const submission = useFormSubmission(form, async (fields) => {
     const vehicle = await createVehicle(fields);
-    showSuccessToast(`${formatVehicleName(vehicle)} added`);
-    disableGuard();
-    navigation.goBack();
+    closeScreen(`${formatVehicleName(vehicle)} added`);
   });
 
   return (

@@ -15,15 +15,14 @@ import ScreenScrollView from '../../../components/ScreenScrollView';
 import SubmitButton from '../../../components/SubmitButton';
 import { COLOR_TOKENS } from '../../../constants/theme';
 import useFormSubmission from '../../../hooks/useFormSubmission';
-import useUnsavedChangesGuard from '../../../hooks/useUnsavedChangesGuard';
 import useVehicle from '../../../hooks/useVehicle';
 import { useCorrectMileage } from '../../../hooks/useVehicleMutations';
-import { showSuccessToast } from '../../../utils/toasts';
+import useCloseAfterSave from '../../useCloseAfterSave';
 import formatMileage from '../formatMileage';
 
 const correctionFormSchema = mileageCorrectionSchema.extend({ mileage: typedMileageSchema });
 
-export default function MileageCorrectionScreen({ navigation, route }) {
+export default function MileageCorrectionScreen({ route }) {
   const { vehicleId } = route.params;
   const vehicle = useVehicle(vehicleId).data;
   const correctMileage = useCorrectMileage();
@@ -31,13 +30,11 @@ export default function MileageCorrectionScreen({ navigation, route }) {
     resolver: zodResolver(correctionFormSchema),
     defaultValues: { mileage: '', reason: '' },
   });
-  const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
+  const closeScreen = useCloseAfterSave(form.formState.isDirty);
 
   const submission = useFormSubmission(form, async (correction) => {
     await correctMileage({ vehicleId, ...correction });
-    showSuccessToast('Mileage corrected');
-    disableGuard();
-    navigation.goBack();
+    closeScreen('Mileage corrected');
   });
 
   return (
@@ -56,14 +53,14 @@ export default function MileageCorrectionScreen({ navigation, route }) {
           control={form.control}
           name="mileage"
           label="Actual mileage"
-          placeholder="What the odometer shows now"
+          placeholder="Odometer"
           inputMode="numeric"
         />
         <FormTextField
           control={form.control}
           name="reason"
           label="Reason"
-          placeholder="For example: an extra digit was typed"
+          placeholder="For example, an extra digit was typed"
           hint="Saved in the mileage history with your name. Signed inspections do not change."
           maxLength={MAX_NOTE_LENGTH}
           multiline
