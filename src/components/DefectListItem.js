@@ -37,7 +37,9 @@ function DefectListItem({ defect }) {
             />
             <DefectSectionRow defect={defect} />
             <IconRow icon="schedule" text={`Reported ${formatAge(defect.reported_at)}`} />
-            <IconRow icon="assignment" text={formatCount(defect.occurrence_count, 'report')} />
+            {defect.occurrence_count > 1 && (
+              <IconRow icon="assignment" text={formatCount(defect.occurrence_count, 'report')} />
+            )}
             {defect.resolved_at && (
               <IconRow
                 icon="build"

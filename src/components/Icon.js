@@ -6,7 +6,7 @@ export default function Icon({
   name,
   size = SIZE_TOKENS.icon,
   color = COLOR_TOKENS.textSecondary,
-  style,
+  ...textProps
 }) {
-  return <MaterialIcons name={name} size={size} color={color} style={style} aria-hidden />;
+  return <MaterialIcons name={name} size={size} color={color} aria-hidden {...textProps} />;
 }

@@ -7,7 +7,13 @@ import Icon from './Icon';
 export default function IconRow({ icon, text, color }) {
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={SIZE_TOKENS.smallIcon} color={color} style={styles.icon} />
+      <Icon
+        name={icon}
+        size={SIZE_TOKENS.smallIcon}
+        color={color}
+        allowFontScaling
+        style={styles.icon}
+      />
       <AppText variant={color ? 'detailStrong' : 'detail'} color={color}>
         {text}
       </AppText>

@@ -80,7 +80,7 @@ describe('Start inspection', () => {
     await openVehicleList();
     await pressButton('Unit 104');
 
-    await pressButton('Checklist: Standard DVIR');
+    await pressButton('Template: Standard DVIR');
     await pressButton('Yard check');
     await pressButton('Start pre-trip');
 

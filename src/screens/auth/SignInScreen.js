@@ -51,7 +51,7 @@ export default function SignInScreen({ navigation, route }) {
         <Notice severity="error" message={getErrorMessage(error)}>
           {error.code === 'member_deactivated' && (
             <Button
-              label="Delete my account"
+              label="Delete account"
               variant="outline"
               onPress={() => openWithEmail('DeactivatedAccountDeletion')}
             />

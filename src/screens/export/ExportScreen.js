@@ -31,7 +31,7 @@ export default function ExportScreen() {
       actionBar={<ExportActions params={params} isRangeValid={!rangeErrorMessage} />}
     >
       <ScreenScrollView>
-        <SectionTitle title="Date range" hasRule />
+        <SectionTitle title="Dates" hasRule />
         <DateRangeFields
           range={range}
           presetNames={PRESET_NAMES}

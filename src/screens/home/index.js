@@ -1,8 +1,8 @@
 import { SCREEN_ACCESS } from '../../navigation/screenAccess';
-import HomeScreen from './HomeScreen';
 import InspectionListScreen from './InspectionListScreen';
+import RoleHomeScreen from './RoleHomeScreen';
 
 export default [
-  { name: 'Home', component: HomeScreen, access: SCREEN_ACCESS.MEMBER },
+  { name: 'Home', component: RoleHomeScreen, access: SCREEN_ACCESS.MEMBER },
   { name: 'InspectionList', component: InspectionListScreen, access: SCREEN_ACCESS.MEMBER },
 ];

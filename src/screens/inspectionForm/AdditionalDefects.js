@@ -29,7 +29,7 @@ function AdditionalItem({ control, index, inspectionId, createViewRef, onRemove 
     >
       <TextField
         accessibilityLabel={`Part for ${title}`}
-        placeholder="Which part? For example, mud flap"
+        placeholder="Which part?"
         value={item.item_label}
         errorMessage={controller.fieldState.error?.item_label?.message}
         onChangeText={(item_label) => onChange(changeItemText(item, { item_label }))}

@@ -36,7 +36,7 @@ export default function ReadingsCard({ control, createViewRef, type, knownMileag
       <TextField
         label={ODOMETER_LABELS[type]}
         labelDetail={knownMileage > 0 && `Last known ${formatInteger(knownMileage)}`}
-        placeholder="Odometer reading"
+        placeholder="Odometer"
         value={odometer.field.value}
         errorMessage={odometer.fieldState.error?.message}
         onChangeText={odometer.field.onChange}

@@ -16,7 +16,7 @@ const FILTERS = [
 ];
 
 export default function MemberList() {
-  const { search, searchProps } = useSearch('Search by name or e-mail');
+  const { search, searchProps } = useSearch('Search members');
   const [activeFilter, setActiveFilter] = useState(null);
   const [selectedMember, setSelectedMember] = useState(null);
   const query = useMemberList({ search, ...activeFilter?.params });

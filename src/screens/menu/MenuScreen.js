@@ -59,7 +59,7 @@ export default function MenuScreen({ navigation, route }) {
                 </AppText>
               </>
             )}
-            <AppText color={COLOR_TOKENS.textInverse} isCentered>
+            <AppText color={COLOR_TOKENS.textInverse} numberOfLines={2} isCentered>
               {member.display_name}
             </AppText>
             <StatusPill label={MEMBER_ROLE_LABELS[member.role]} color={COLOR_TOKENS.brandDark} />

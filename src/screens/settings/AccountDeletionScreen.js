@@ -56,7 +56,7 @@ export default function AccountDeletionScreen({ navigation }) {
       title="Delete account"
       actionBar={
         <SubmitButton
-          label={includesOrganization ? 'Delete organization' : 'Delete my account'}
+          label={includesOrganization ? 'Delete organization' : 'Delete account'}
           icon="delete-forever"
           submission={submission}
           disabled={isAdminCountUnknown}

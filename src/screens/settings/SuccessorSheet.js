@@ -14,7 +14,7 @@ const NO_MEMBER_STATE = (
 
 export default function SuccessorSheet(sheetProps) {
   const { member } = useSession();
-  const { search, searchProps } = useSearch('Search by name or e-mail');
+  const { search, searchProps } = useSearch('Search members');
   const query = useMemberList({ search, active: true });
   const options = query.data
     ?.filter(({ id }) => id !== member.id)

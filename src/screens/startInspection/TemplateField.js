@@ -25,7 +25,7 @@ function MissingTemplateNotice() {
     return (
       <Notice
         severity="warning"
-        title="No checklist to use"
+        title="No template to use"
         message="Ask your administrator to add or restore a template."
       />
     );
@@ -33,7 +33,7 @@ function MissingTemplateNotice() {
   return (
     <Notice
       severity="warning"
-      title="No checklist to use"
+      title="No template to use"
       message="Add or restore a template, then come back here."
     >
       <Button
@@ -54,14 +54,14 @@ export default function TemplateField({ templates, selectedTemplate, onSelect })
   return (
     <>
       <SelectField
-        label="Checklist"
+        label="Template"
         valueText={selectedTemplate?.name}
-        placeholder="Choose a checklist"
+        placeholder="Choose a template"
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <SelectionSheet
-          title="Checklist"
+          title="Template"
           options={templates.map(createOption)}
           selectedValue={selectedTemplate?.id}
           onSelect={(option) => onSelect(option.value)}

@@ -79,7 +79,7 @@ export default function VehicleStep({ fleet, vehicleType, onClearVehicleType, on
     );
   }, [fleet, vehicleType, search]);
 
-  function renderVehicle({ item: vehicle }) {
+  function renderVehicleRow({ item: vehicle }) {
     return (
       <OptionRow
         label={formatVehicleName(vehicle)}
@@ -114,7 +114,7 @@ export default function VehicleStep({ fleet, vehicleType, onClearVehicleType, on
     <Screen title="Start inspection">
       <FlatList
         data={vehicles}
-        renderItem={renderVehicle}
+        renderItem={renderVehicleRow}
         ListHeaderComponent={header}
         ListEmptyComponent={<EmptyVehicleList fleet={fleet} download={download} />}
         contentContainerStyle={[contentStyle, styles.list]}

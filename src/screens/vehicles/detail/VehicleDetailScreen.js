@@ -70,7 +70,7 @@ export default function VehicleDetailScreen({ navigation, route }) {
         )}
         {vehicle.service_status === SERVICE_STATUS.ACKNOWLEDGMENT_REQUIRED && (
           <DefectSection
-            title="Waiting for sign-off"
+            title="Resolved defects"
             vehicle={vehicle}
             status={DEFECT_STATUS.RESOLVED}
           />

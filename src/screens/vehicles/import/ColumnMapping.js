@@ -51,7 +51,7 @@ export default function ColumnMapping({ columns }) {
       {!hasTypeColumn && (
         <AppText variant="detail" style={styles.note}>
           There is no Type column, so each vehicle gets the type Other. The type decides which
-          checklist a driver starts with.
+          template a driver starts with.
         </AppText>
       )}
     </Card>

@@ -50,7 +50,7 @@ export default function ImportInstructions() {
       </Card>
       <Button
         label="Share a sample file"
-        icon="ios-share"
+        icon="share"
         variant="outline"
         isLoading={isSharing}
         onPress={shareSampleFile}

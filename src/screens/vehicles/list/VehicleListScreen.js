@@ -14,7 +14,7 @@ import EmptyVehicleList from './EmptyVehicleList';
 import VehicleFilters from './VehicleFilters';
 import VehicleListItem from './VehicleListItem';
 
-function renderVehicle({ item }) {
+function renderVehicleRow({ item }) {
   return <VehicleListItem vehicle={item} />;
 }
 
@@ -46,7 +46,7 @@ export default function VehicleListScreen({ navigation, route }) {
         // A new search starts at the top of its results.
         key={search}
         query={query}
-        renderItem={renderVehicle}
+        renderItem={renderVehicleRow}
         header={<VehicleFilters filter={filter} isSearching={isSearching} onChange={setFilter} />}
         ListHeaderComponentStyle={styles.filters}
         emptyState={
