@@ -65,7 +65,7 @@ describe('a repeat of an open defect', () => {
     });
   });
 
-  test('links a repeat of itself to the original', async () => {
+  test('links a further repeat to the original', async () => {
     expect(await repeatDefect(repeat)).toMatchObject({ defect_id: defect.id });
   });
 

@@ -14,6 +14,7 @@ import {
   createTestMember,
   createTestOrganization,
   patchMember,
+  requestAccountDeletion,
   TEST_PASSWORD,
 } from '../support/testClients.js';
 import { openTestFeed } from '../support/testFeed.js';
@@ -144,7 +145,7 @@ describe('a socket on another instance closes', () => {
   test.each([
     ['deactivation', { active: false }],
     ['demotion', { role: 'driver' }],
-  ])('on %s', async (_, fields) => {
+  ])('on %s', async (description, fields) => {
     const secondAdminClient = await createTestMember(adminClient, { role: 'admin' });
 
     await patchMember(secondAdminClient, adminClient, fields).expect(200);
@@ -155,16 +156,13 @@ describe('a socket on another instance closes', () => {
   test('on account deletion', async () => {
     await createTestMember(adminClient, { role: 'admin' });
 
-    await adminClient.delete('/me').send({ confirmation_text: 'DELETE' }).expect(204);
+    await requestAccountDeletion(adminClient).expect(204);
 
     expect(await feed.closed).toEqual(ACCESS_REVOKED);
   });
 
   test('on organization deletion', async () => {
-    await adminClient
-      .delete('/me')
-      .send({ confirmation_text: 'DELETE', delete_organization: true })
-      .expect(204);
+    await requestAccountDeletion(adminClient, { delete_organization: true }).expect(204);
 
     expect(await feed.closed).toEqual(ACCESS_REVOKED);
   });

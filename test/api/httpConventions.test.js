@@ -73,7 +73,7 @@ describe('error format', () => {
       'validation_failed',
       () => adminClient.get('/members?search=a&search=b'),
     ],
-  ])('answers %s with %i %s', async (_, expectedStatus, expectedCode, sendRequest) => {
+  ])('answers %s with %i %s', async (description, expectedStatus, expectedCode, sendRequest) => {
     const response = await sendRequest();
 
     expect(response.status).toBe(expectedStatus);

@@ -7,6 +7,7 @@ import {
   postLogin,
 } from '../support/testClients.js';
 import { acquireLock, waitForBlockedQueries } from '../support/testDatabase.js';
+import { listAllIds } from '../support/testRecords.js';
 
 const api = setUpTestApi();
 let adminClient;
@@ -63,20 +64,14 @@ describe('GET /members', () => {
       [largeFleetClient.session.organization.id],
     );
 
-    const memberIds = [];
-    let cursor;
-    do {
-      const { body: page } = await largeFleetClient.get('/members').query({ limit: 200, cursor });
-      memberIds.push(...page.items.map((member) => member.id));
-      cursor = page.next_cursor;
-    } while (cursor);
+    const memberIds = await listAllIds(largeFleetClient, '/members', { limit: 200 });
 
     expect(memberIds).toHaveLength(5000);
     expect(new Set(memberIds).size).toBe(5000);
   });
 });
 
-describe('PATCH /members/{id}', () => {
+describe('PATCH /members/:id', () => {
   let driverClient;
 
   beforeEach(async () => {
@@ -108,22 +103,31 @@ describe('PATCH /members/{id}', () => {
     ['next request', () => driverClient.get('/me')],
     ['sign-in', () => postLogin(api, driverClient.credentials)],
     ['refresh', () => createAnonymousClient(api).post('/auth/refresh').send(driverClient.session)],
-  ])("answers a deactivated member's %s with 401 member_deactivated", async (_, sendRequest) => {
-    await patchMember(adminClient, driverClient, { active: false }).expect(200);
+  ])(
+    "answers a deactivated member's %s with 401 member_deactivated",
+    async (description, sendRequest) => {
+      await patchMember(adminClient, driverClient, { active: false }).expect(200);
 
-    const response = await sendRequest();
+      const response = await sendRequest();
 
-    expect(response.status).toBe(401);
-    expect(response.body.error.code).toBe('member_deactivated');
-  });
+      expect(response.status).toBe(401);
+      expect(response.body.error.code).toBe('member_deactivated');
+    },
+  );
 
-  test('requires a new sign-in after a reactivation', async () => {
-    await patchMember(adminClient, driverClient, { active: false }).expect(200);
+  describe('after a reactivation', () => {
+    beforeEach(async () => {
+      await patchMember(adminClient, driverClient, { active: false }).expect(200);
+      await patchMember(adminClient, driverClient, { active: true }).expect(200);
+    });
 
-    await patchMember(adminClient, driverClient, { active: true }).expect(200);
+    test('an earlier session gets 401', async () => {
+      expect((await driverClient.get('/me')).status).toBe(401);
+    });
 
-    expect((await driverClient.get('/me')).status).toBe(401);
-    expect((await postLogin(api, driverClient.credentials)).status).toBe(200);
+    test('the member can sign in', async () => {
+      expect((await postLogin(api, driverClient.credentials)).status).toBe(200);
+    });
   });
 
   test.each([{ role: 'driver' }, { active: false }])(

@@ -1,6 +1,10 @@
 import { subHours } from 'date-fns/subHours';
 import { setUpTestApi } from '../support/testApi.js';
-import { createTestMember, createTestOrganization } from '../support/testClients.js';
+import {
+  createTestMember,
+  createTestOrganization,
+  requestAccountDeletion,
+} from '../support/testClients.js';
 import {
   createTestVehicle,
   getResource,
@@ -136,7 +140,7 @@ describe('GET /vehicles/:id/mileage-history', () => {
     const client = await createTestMember(adminClient, { role: 'admin' });
     await requestCorrection(12000, { client }).expect(201);
 
-    await client.delete('/me').send({ confirmation_text: 'DELETE' }).expect(204);
+    await requestAccountDeletion(client).expect(204);
 
     expect(await listAllItems(adminClient, historyPath)).toMatchObject([
       { member_name: 'Deleted user' },

@@ -1,7 +1,7 @@
 import openapiDocument from '../../docs/openapi.json';
 import * as responseSchemas from '../../scripts/openapi/responseSchemas.js';
 import { setUpTestApi } from '../support/testApi.js';
-import { createTestMember, postLogin } from '../support/testClients.js';
+import { createTestMember, postLogin, requestAccountDeletion } from '../support/testClients.js';
 import { createTestFleet } from '../support/testFleet.js';
 import { createTestJpeg, requestPhotoUpload } from '../support/testPhotos.js';
 import { reportDefect, resolveDefect, submitInspection } from '../support/testRecords.js';
@@ -32,7 +32,7 @@ beforeAll(async () => {
   // A deleted account leaves null references in the lists.
   const deletedClient = await createTestMember(adminClient);
   await reportDefect(deletedClient, { vehicle_id: vehicle.id });
-  await deletedClient.delete('/me').send({ confirmation_text: 'DELETE' }).expect(204);
+  await requestAccountDeletion(deletedClient).expect(204);
 });
 
 describe('docs/openapi.json describes the response of', () => {

@@ -94,7 +94,7 @@ describe('POST /me/password', () => {
   });
 });
 
-describe('POST /members/{id}/reset-code', () => {
+describe('POST /members/:id/reset-code', () => {
   test('returns a code that expires in 24 hours', async () => {
     const response = await postResetCode();
 
@@ -136,7 +136,7 @@ describe('POST /auth/reset-password', () => {
     ['expired', expireResetCodes],
     ['replaced by a newer code', createResetCode],
     ['older than a password change', () => postPasswordChange().expect(204)],
-  ])('returns 404 for a code that is %s', async (_, invalidateCode) => {
+  ])('returns 404 for a code that is %s', async (description, invalidateCode) => {
     const resetCode = await createResetCode();
     await invalidateCode(resetCode);
 

@@ -41,7 +41,7 @@ function padJpeg(byteCount) {
 }
 
 describe('POST /inspections/:id/photos', () => {
-  test('is pending until the upload', () => {
+  test('photo_status is pending until the upload', () => {
     expect(hornResult).toMatchObject({ photo_status: 'pending', photo_key: null });
   });
 

@@ -50,7 +50,7 @@ describe('POST /auth/login', () => {
     ['a wrong password', { password: 'wrong-password' }],
     ['a password with a NUL character', { password: 'wrong\0password' }],
     ['an unknown e-mail address', { email: createTestEmail() }],
-  ])('returns 401 invalid_credentials for %s', async (_, fields) => {
+  ])('returns 401 invalid_credentials for %s', async (description, fields) => {
     const response = await postLogin(api, { ...adminClient.credentials, ...fields });
 
     expect(response.status).toBe(401);
@@ -76,7 +76,7 @@ describe('access token', () => {
     ['token_invalid', 'signed with another secret', (claims) => jwt.sign(claims, 'other-secret')],
     ['token_invalid', 'unsigned', (claims) => jwt.sign(claims, null, { algorithm: 'none' })],
     ['token_invalid', 'malformed', () => 'not.a.token'],
-  ])('gets 401 %s when it is %s', async (expectedCode, _, createToken) => {
+  ])('gets 401 %s when it is %s', async (expectedCode, description, createToken) => {
     const accessToken = createToken(jwt.decode(adminClient.session.access_token));
 
     const response = await createSessionClient(api, { access_token: accessToken }).get('/me');
