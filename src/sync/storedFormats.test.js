@@ -5,6 +5,8 @@ import createSimulatedApi from '../../test/support/simulation/createSimulatedApi
 import createSimulatedPhone, {
   SIMULATED_MEMBER,
 } from '../../test/support/simulation/createSimulatedPhone';
+import createOfflineCache from './createOfflineCache';
+import createSessionManager from './createSessionManager';
 
 const VERSION_1_ITEM_ID = '00000000-0000-4000-8000-000000000004';
 const VERSION_1_PHOTO_FILE_NAME = `photo-${SIMULATED_MEMBER.id}-1.jpg`;
@@ -49,6 +51,55 @@ const VERSION_1_RECORD = {
   is_report_stored: false,
   failure_message: null,
 };
+
+const VERSION_1_TOKENS = { access_token: 'access-token', refresh_token: 'refresh-token' };
+
+const VERSION_1_ACCOUNT = {
+  format_version: 1,
+  member: { ...SIMULATED_MEMBER, role: 'driver', active: true },
+  organization: { name: 'Test Freight', time_zone: 'America/Chicago', usdot_number: null },
+};
+
+const VERSION_1_CACHE = {
+  format_version: 1,
+  updated_at: '2027-01-05T11:00:00.000Z',
+  vehicles: [{ ...VERSION_1_RECORD.vehicle, make: 'Ford', cached_at: '2027-01-05T11:00:00.000Z' }],
+  templates: [
+    {
+      ...VERSION_1_RECORD.template,
+      name: 'Van checklist',
+      items: [{ section: 'Cab', label: 'Horn', required: true }],
+    },
+  ],
+  defects: [{ id: VERSION_1_ITEM_ID, vehicle_id: VERSION_1_RECORD.vehicle.id, status: 'open' }],
+  recent_inspections: [{ id: VERSION_1_RECORD.id, unit_number: '104', status: 'submitted' }],
+};
+
+test('restores the session of an account of format version 1', async () => {
+  const { member, organization } = VERSION_1_ACCOUNT;
+  const entries = new Map([['account', JSON.stringify(VERSION_1_ACCOUNT)]]);
+  const { store, restoreSession } = createSessionManager({
+    storage: { getItem: async (key) => entries.get(key) },
+    tokenStore: { readTokens: async () => VERSION_1_TOKENS },
+  });
+
+  await restoreSession();
+
+  expect(store.getState()).toMatchObject({ member, organization });
+});
+
+test('loads an offline cache of format version 1', async () => {
+  const { format_version, ...expectedData } = VERSION_1_CACHE;
+  const files = new Map([[`cache-${SIMULATED_MEMBER.id}.json`, JSON.stringify(VERSION_1_CACHE)]]);
+  const { store, loadData } = createOfflineCache({
+    memberId: SIMULATED_MEMBER.id,
+    fileStore: { readTextFile: async (fileName) => files.get(fileName) },
+  });
+
+  await loadData();
+
+  expect(store.getState()).toMatchObject(expectedData);
+});
 
 test('delivers a queued record of format version 1 with its photo', async () => {
   const api = createSimulatedApi();
