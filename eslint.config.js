@@ -46,7 +46,9 @@ const MISSING_HERMES_GLOBALS = [
   'Buffer',
 ];
 const MISSING_HERMES_PROPERTIES = [
+  { object: 'Intl', property: 'DisplayNames' },
   { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'Locale' },
   { object: 'Intl', property: 'PluralRules' },
   { object: 'Intl', property: 'RelativeTimeFormat' },
   { object: 'Intl', property: 'Segmenter' },
@@ -74,6 +76,11 @@ export default defineConfig([
   {
     ignores: TEST_FILES,
     rules: { 'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }] },
+  },
+  {
+    // npm hoists packages, so an undeclared one would first fail in a server-only install.
+    ignores: ['{common,server}/**/*.test.js'],
+    rules: { 'import/no-extraneous-dependencies': 'error' },
   },
   {
     files: APP_FILES,
