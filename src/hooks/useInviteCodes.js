@@ -7,10 +7,10 @@ export function useInviteCodeList() {
   return usePagedQuery({ queryKey: [QUERY_KEY.INVITE_CODES, 'list'], listPage: listInviteCodes });
 }
 
-export function useInviteCodeCreation() {
+export function useCreateInviteCode() {
   return useApiMutation(createInviteCode, [QUERY_KEY.INVITE_CODES]);
 }
 
-export function useInviteCodeRevocation() {
+export function useRevokeInviteCode() {
   return useApiMutation(revokeInviteCode, [QUERY_KEY.INVITE_CODES]);
 }

@@ -12,7 +12,7 @@ function replaceMember(listData, member) {
   return { ...listData, pages };
 }
 
-export function useMemberUpdate() {
+export function useUpdateMember() {
   const queryClient = useQueryClient();
   const { updateAccount } = useSession();
 
@@ -31,6 +31,6 @@ export function useMemberUpdate() {
   );
 }
 
-export function useResetCodeCreation() {
+export function useCreateResetCode() {
   return useApiMutation(createResetCode);
 }

@@ -1,13 +1,13 @@
 import ActionRow from '../../components/ActionRow';
 import { usePlatform } from '../../context/PlatformContext';
 import useAsyncAction from '../../hooks/useAsyncAction';
-import { useMemberUpdate } from '../../hooks/useMemberMutations';
+import { useUpdateMember } from '../../hooks/useMemberMutations';
 import { showSuccessToast } from '../../utils/toasts';
 
 /** Asks for confirmation and then applies change, an entry of accessChanges.js, to member. */
 export default function AccessChangeRow({ member, change, disabled, onChanged, onError }) {
   const { confirmationDialog } = usePlatform();
-  const updateMember = useMemberUpdate();
+  const updateMember = useUpdateMember();
   const { fields, consequence, successMessage, ...rowProps } = change;
 
   const [applyChange, isApplying] = useAsyncAction(async () => {

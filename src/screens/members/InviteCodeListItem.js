@@ -7,7 +7,7 @@ import { MEMBER_ROLE_STYLES } from '../../constants/statusStyles';
 import { usePlatform } from '../../context/PlatformContext';
 import { useSession } from '../../context/SessionContext';
 import useAsyncAction from '../../hooks/useAsyncAction';
-import { useInviteCodeRevocation } from '../../hooks/useInviteCodes';
+import { useRevokeInviteCode } from '../../hooks/useInviteCodes';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { showFailureToast, showSuccessToast } from '../../utils/toasts';
 import { createInviteMessage, formatAccessCode, formatExpiry } from './accessCodeTexts';
@@ -20,7 +20,7 @@ function showRevocationError(error) {
 export default function InviteCodeListItem({ inviteCode }) {
   const { organization } = useSession();
   const { confirmationDialog } = usePlatform();
-  const revokeInviteCode = useInviteCodeRevocation();
+  const revokeInviteCode = useRevokeInviteCode();
   const codeText = formatAccessCode(inviteCode.code);
 
   const [confirmAndRevoke, isRevoking] = useAsyncAction(async () => {

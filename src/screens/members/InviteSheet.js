@@ -7,13 +7,13 @@ import SheetScrollView from '../../components/SheetScrollView';
 import SubmitButton from '../../components/SubmitButton';
 import { useSession } from '../../context/SessionContext';
 import useFormSubmission from '../../hooks/useFormSubmission';
-import { useInviteCodeCreation } from '../../hooks/useInviteCodes';
+import { useCreateInviteCode } from '../../hooks/useInviteCodes';
 import AccessCodePanel from './AccessCodePanel';
 import { createInviteMessage } from './accessCodeTexts';
 import { ROLE_DESCRIPTIONS } from './roleDescriptions';
 
 function InviteForm({ onCreated }) {
-  const createInviteCode = useInviteCodeCreation();
+  const createInviteCode = useCreateInviteCode();
   const form = useForm({ defaultValues: { role: MEMBER_ROLE.DRIVER } });
   const { field } = useController({ control: form.control, name: 'role' });
   const submission = useFormSubmission(form, ({ role }) => createInviteCode(role).then(onCreated));

@@ -4,7 +4,7 @@ import Notice from '../../components/Notice';
 import { useSession } from '../../context/SessionContext';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import useIsOnline from '../../hooks/useIsOnline';
-import { useResetCodeCreation } from '../../hooks/useMemberMutations';
+import { useCreateResetCode } from '../../hooks/useMemberMutations';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { showErrorToast } from '../../utils/toasts';
 import AccessChangeRow from './AccessChangeRow';
@@ -13,7 +13,7 @@ import { getActivationChange, getRoleChange } from './accessChanges';
 export default function MemberActions({ member, onChanged, onResetCodeCreated }) {
   const isOtherMember = useSession().member.id !== member.id;
   const isOnline = useIsOnline();
-  const createResetCode = useResetCodeCreation();
+  const createResetCode = useCreateResetCode();
   const [errorMessage, setErrorMessage] = useState(null);
 
   function showError(error) {

@@ -5,12 +5,12 @@ import FormTextField from '../../components/FormTextField';
 import OrganizationNameField from '../../components/OrganizationNameField';
 import TimeZoneField from '../../components/TimeZoneField';
 import { useSession } from '../../context/SessionContext';
-import { useOrganizationUpdate } from '../../hooks/useAccountMutations';
+import { useUpdateOrganization } from '../../hooks/useAccountMutations';
 import SettingsFormScreen from './SettingsFormScreen';
 
 export default function OrganizationEditScreen() {
   const { name, time_zone, usdot_number } = useSession().organization;
-  const updateOrganization = useOrganizationUpdate();
+  const updateOrganization = useUpdateOrganization();
   const form = useForm({
     resolver: zodResolver(organizationUpdateSchema),
     defaultValues: { name, time_zone, usdot_number: usdot_number ?? '' },

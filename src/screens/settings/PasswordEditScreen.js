@@ -4,12 +4,12 @@ import { useForm } from 'react-hook-form';
 import NewPasswordField from '../../components/NewPasswordField';
 import Notice from '../../components/Notice';
 import PasswordField from '../../components/PasswordField';
-import { usePasswordUpdate } from '../../hooks/useAccountMutations';
+import { useUpdatePassword } from '../../hooks/useAccountMutations';
 import { createNextKeyProps } from '../../utils/enterKeyProps';
 import SettingsFormScreen from './SettingsFormScreen';
 
 export default function PasswordEditScreen() {
-  const updatePassword = usePasswordUpdate();
+  const updatePassword = useUpdatePassword();
   const form = useForm({
     resolver: zodResolver(passwordUpdateSchema),
     defaultValues: { current_password: '', new_password: '' },

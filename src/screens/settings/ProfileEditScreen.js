@@ -5,12 +5,12 @@ import AppText from '../../components/AppText';
 import DisplayNameField from '../../components/DisplayNameField';
 import Field from '../../components/Field';
 import { useSession } from '../../context/SessionContext';
-import { useProfileUpdate } from '../../hooks/useAccountMutations';
+import { useUpdateProfile } from '../../hooks/useAccountMutations';
 import SettingsFormScreen from './SettingsFormScreen';
 
 export default function ProfileEditScreen() {
   const { member } = useSession();
-  const updateProfile = useProfileUpdate();
+  const updateProfile = useUpdateProfile();
   const form = useForm({
     resolver: zodResolver(profileUpdateSchema),
     defaultValues: { display_name: member.display_name },
