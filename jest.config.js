@@ -50,6 +50,8 @@ export default {
   globalSetup: '<rootDir>/test/support/globalSetup.js',
   globalTeardown: '<rootDir>/test/support/globalTeardown.js',
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // Jest gives a worker 500 ms to exit, which is too short for Node to free a heap of gigabytes.
+  workerIdleMemoryLimit: '600MB',
   testTimeout: 120_000,
   projects: [
     {

@@ -6,8 +6,10 @@ import express from 'express';
 import sendDownload from './sendDownload.js';
 
 let server;
+let clientRequest;
 
 afterEach(() => {
+  clientRequest.destroy();
   server.close();
   server.closeAllConnections();
 });
@@ -23,10 +25,8 @@ async function requestDownload(options) {
     })
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
-  const [clientResponse] = await once(
-    http.get(`http://127.0.0.1:${server.address().port}`),
-    'response',
-  );
+  clientRequest = http.get(`http://127.0.0.1:${server.address().port}`);
+  const [clientResponse] = await once(clientRequest, 'response');
   return { clientResponse, settledResults };
 }
 

@@ -1,4 +1,4 @@
-import { Semaphore } from 'async-mutex';
+import pLimit from 'p-limit';
 import { dropDatabase, queryDatabaseServer } from '../../dev/databaseServer.js';
 
 // DROP DATABASE waits for a checkpoint, which concurrent statements share.
@@ -10,8 +10,8 @@ async function dropTestDatabases() {
     'SELECT datname FROM pg_database WHERE starts_with(datname, $1)',
     [process.env.TEST_TEMPLATE_DATABASE_NAME],
   );
-  const semaphore = new Semaphore(MAX_CONCURRENT_DROP_COUNT);
-  await Promise.all(rows.map((row) => semaphore.runExclusive(() => dropDatabase(row.datname))));
+  const limitConcurrency = pLimit(MAX_CONCURRENT_DROP_COUNT);
+  await Promise.all(rows.map((row) => limitConcurrency(() => dropDatabase(row.datname))));
 }
 
 export default async function tearDownTestRun() {
