@@ -5,9 +5,10 @@ import parseVehicleRow from './parseVehicleRow.js';
 import readImportTable from './readImportTable.js';
 
 const ROWS_PER_EVENT_LOOP_TURN = 200;
+const NON_MILE_SUBHEADER_PATTERN = /^\W*(kms?|kilomet(er|re)s?|hrs?|hours?)\W*$/i;
 
 /** Assigns at most one column to each field. Returns `{ columns, columnIndexes, warnings }`. */
-function mapColumns({ rowNumber, cells }) {
+function mapColumns({ rowNumber, cells }, nextRow) {
   const columns = cells.map((cell) => ({ header: cell.trim(), field: null }));
   const columnIndexes = {};
   const warnings = [];
@@ -18,7 +19,12 @@ function mapColumns({ rowNumber, cells }) {
     .filter((match) => match.field)
     .sort((first, second) => first.aliasIndex - second.aliasIndex);
   for (const { index, field } of matches) {
-    if (field in columnIndexes) {
+    if (field === 'current_mileage' && NON_MILE_SUBHEADER_PATTERN.test(nextRow.cells[index])) {
+      warnings.push({
+        row_number: nextRow.rowNumber,
+        message: `${describeColumn(index)} is ignored, because it is not in miles.`,
+      });
+    } else if (field in columnIndexes) {
       warnings.push({
         row_number: rowNumber,
         message: `${describeColumn(index)} is ignored, because ${describeColumn(columnIndexes[field])} fills the same field.`,
@@ -43,7 +49,7 @@ function getExpectedCellCount(header, rows) {
  */
 export default async function parseVehicleFile(fileBytes) {
   const { header, rows } = readImportTable(fileBytes);
-  const { columns, columnIndexes, warnings } = mapColumns(header);
+  const { columns, columnIndexes, warnings } = mapColumns(header, rows[0]);
   const layout = {
     columnIndexes,
     columnCount: header.cells.length,

@@ -244,3 +244,10 @@ test.each([
     expect(warnings).toEqual([matchEntry(2, expectedPattern)]);
   },
 );
+
+test('ignores a mileage column that a second header row marks as kilometers', async () => {
+  const { vehicles, warnings } = await parseLines('Unit,Odometer', ',(km)', '101,120450');
+
+  expect(vehicles).toMatchObject([{ unit_number: '101', current_mileage: 0 }]);
+  expect(warnings).toEqual([matchEntry(2, /not in miles/)]);
+});
