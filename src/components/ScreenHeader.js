@@ -54,7 +54,8 @@ export default function ScreenHeader({ title, action }) {
         variant="title"
         role="heading"
         color={COLOR_TOKENS.textInverse}
-        numberOfLines={2}
+        // Only an organization's name is truncated. The form's title ends with the trip type.
+        numberOfLines={isTopLevel ? 2 : undefined}
         maxFontSizeMultiplier={1.3}
         style={styles.title}
       >
